@@ -1,0 +1,4 @@
+export * from './lineup';
+export * from './matchDraft';
+export * from './names';
+export * from './player';
