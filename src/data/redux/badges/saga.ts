@@ -1,0 +1,5 @@
+import type {SagaGenerator} from 'typed-redux-saga';
+
+import type {SagaContext} from 'data/redux/types';
+
+export function* runBadgesSaga(_context: SagaContext): SagaGenerator<void> {}

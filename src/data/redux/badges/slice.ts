@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const badgesSlice = createSlice({
+  name: 'badges',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const eventDraftSlice = createSlice({
+  name: 'eventDraft',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const watchSettingsSlice = createSlice({
+  name: 'watchSettings',
+  initialState: {},
+  reducers: {},
+});

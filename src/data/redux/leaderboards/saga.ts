@@ -1,0 +1,7 @@
+import type {SagaGenerator} from 'typed-redux-saga';
+
+import type {SagaContext} from 'data/redux/types';
+
+export function* runLeaderboardsSaga(
+  _context: SagaContext,
+): SagaGenerator<void> {}

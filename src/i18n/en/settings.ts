@@ -1,0 +1,27 @@
+export const settings = {
+  title: 'Settings',
+  you: 'You',
+  addName: 'Add your name',
+  nameHint: 'Shown on scoreboards and stories',
+  scoring: 'While scoring',
+  spokenScore: 'Spoken score',
+  spokenScoreHint: 'Calls the score after each rally.',
+  haptics: 'Haptics',
+  hapticsHint: 'One tap for a point, two for a game, three for a set.',
+  sunlight: 'Sunlight mode',
+  sunlightHint: 'Black digits on white, for outdoor courts.',
+  units: {
+    label: 'Units',
+    metric: 'km/h · km',
+    imperial: 'mph · mi',
+  },
+  language: {
+    label: 'Language',
+    device: 'Automatic',
+    en: 'English',
+    es: 'Español',
+  },
+  about: 'About',
+  privacy: 'Privacy',
+  terms: 'Terms of use',
+};

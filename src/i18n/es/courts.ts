@@ -1,0 +1,3 @@
+import type {courts as english} from 'i18n/en/courts';
+
+export const courts: typeof english = {};

@@ -1,0 +1,3 @@
+import type {wear as english} from 'i18n/en/wear';
+
+export const wear: typeof english = {};

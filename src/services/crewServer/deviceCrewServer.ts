@@ -1,0 +1,5 @@
+import type {CrewServer} from '.';
+
+export function createDeviceCrewServer(): CrewServer {
+  return {};
+}

@@ -1,0 +1,27 @@
+import {mkdir} from '@dr.pogodin/react-native-fs';
+import {
+  ANDROID_FILES_PATH,
+  IOS_LIBRARY_PATH,
+  open,
+} from '@op-engineering/op-sqlite';
+import {Platform} from 'react-native';
+
+import type {DatabaseFiles} from '.';
+
+export function createDeviceDatabaseFiles(): DatabaseFiles {
+  const rootDirectory: string =
+    Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_FILES_PATH;
+  return {
+    async openConnection(name) {
+      // Android's backup rules exclude the `health` directory by name.
+      const location = `${rootDirectory}/${name}`;
+      await mkdir(location, {NSURLIsExcludedFromBackupKey: name === 'health'});
+      const connection = open({name: `${name}.sqlite`, location});
+      return {
+        execute: async (sql, parameters) =>
+          (await connection.execute(sql, parameters)).rows,
+        close: () => connection.closeAsync(),
+      };
+    },
+  };
+}

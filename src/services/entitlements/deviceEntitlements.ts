@@ -1,0 +1,5 @@
+import type {Entitlements} from '.';
+
+export function createDeviceEntitlements(): Entitlements {
+  return {current: async () => ({tier: 'free'})};
+}

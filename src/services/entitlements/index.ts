@@ -1,0 +1,3 @@
+import type {Entitlement} from 'features/subscription';
+
+export type Entitlements = {current(): Promise<Entitlement>};

@@ -1,0 +1,5 @@
+import type {Files} from '.';
+
+export function createDeviceFiles(): Files {
+  return {};
+}

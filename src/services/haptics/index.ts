@@ -1,0 +1,5 @@
+export type HapticPattern = 'point' | 'game' | 'set' | 'undo';
+
+export type Haptics = {
+  playPattern(pattern: HapticPattern): void;
+};

@@ -1,0 +1,5 @@
+import type {Health} from '.';
+
+export function createDeviceHealth(): Health {
+  return {};
+}

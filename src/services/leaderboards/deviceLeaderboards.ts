@@ -1,0 +1,5 @@
+import type {Leaderboards} from '.';
+
+export function createDeviceLeaderboards(): Leaderboards {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {LocalNetwork} from '.';
+
+export function createDeviceLocalNetwork(): LocalNetwork {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Location} from '.';
+
+export function createDeviceLocation(): Location {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {MapProvider} from '.';
+
+export function createDeviceMapProvider(): MapProvider {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {PushGateway} from '.';
+
+export function createDevicePushGateway(): PushGateway {
+  return {};
+}

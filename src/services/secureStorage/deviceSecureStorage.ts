@@ -1,0 +1,5 @@
+import type {SecureStorage} from '.';
+
+export function createDeviceSecureStorage(): SecureStorage {
+  return {};
+}

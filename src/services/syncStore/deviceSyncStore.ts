@@ -1,0 +1,5 @@
+import type {SyncStore} from '.';
+
+export function createDeviceSyncStore(): SyncStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {WatchLink} from '.';
+
+export function createDeviceWatchLink(): WatchLink {
+  return {};
+}
