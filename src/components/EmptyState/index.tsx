@@ -1,0 +1,41 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {colors, SKEW_TRANSFORM} from 'theme/tokens';
+
+type EmptyStateProps = {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+};
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className="w-full max-w-96 grow items-center justify-center gap-2 self-center px-4 py-8">
+      <View className="mb-3 h-20 w-24 items-center justify-center">
+        <View
+          className="absolute inset-0 rounded-xl border border-accent/50 bg-accentDeep/50"
+          style={{transform: SKEW_TRANSFORM}}
+        />
+        <Icon icon={icon} color={colors.teamB} size={36} />
+      </View>
+      <Text role="heading" variant="figure" className="text-center">
+        {title}
+      </Text>
+      <Text tone="secondary" className="text-center">
+        {message}
+      </Text>
+      {children && <View className="mt-4 gap-3 self-stretch">{children}</View>}
+    </View>
+  );
+}

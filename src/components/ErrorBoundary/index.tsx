@@ -1,0 +1,23 @@
+import {Component, type ReactNode} from 'react';
+
+type ErrorBoundaryProps = {
+  renderFallback(resetError: () => void): ReactNode;
+  children: ReactNode;
+};
+
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  {hasError: boolean}
+> {
+  state = {hasError: false};
+
+  static getDerivedStateFromError(): {hasError: boolean} {
+    return {hasError: true};
+  }
+
+  render(): ReactNode {
+    return this.state.hasError
+      ? this.props.renderFallback(() => this.setState({hasError: false}))
+      : this.props.children;
+  }
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Text} from 'components/Text';
+import {SKEW_TRANSFORM} from 'theme/tokens';
+
+const TONE_CLASSES = {
+  teamA: 'bg-teamA',
+  teamB: 'bg-teamB',
+  highlight: 'bg-highlight',
+  neutral: 'bg-controlBorder',
+};
+
+export type TagTone = keyof typeof TONE_CLASSES;
+
+type TagProps = {label: string; tone?: TagTone};
+
+/** It takes its cross-axis alignment from the parent; in a column, wrap it in a row. */
+export function Tag({label, tone = 'highlight'}: TagProps): ReactElement {
+  return (
+    <View
+      className={`shrink rounded-[5px] px-2.5 py-[3px] ${TONE_CLASSES[tone]}`}
+      style={{transform: SKEW_TRANSFORM}}>
+      <Text
+        variant="label"
+        tone={tone === 'neutral' ? 'primary' : 'inverse'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </View>
+  );
+}

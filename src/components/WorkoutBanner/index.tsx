@@ -1,0 +1,6 @@
+export function WorkoutBanner(_props: {
+  matchId: string;
+  isCompact?: boolean;
+}): null {
+  return null;
+}

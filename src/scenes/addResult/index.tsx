@@ -1,0 +1,3 @@
+export default function AddResult(): null {
+  return null;
+}

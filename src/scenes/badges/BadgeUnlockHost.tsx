@@ -1,0 +1,3 @@
+export function BadgeUnlockHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisplayLinkHandler(): null {
+  return null;
+}

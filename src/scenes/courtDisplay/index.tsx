@@ -1,0 +1,3 @@
+export default function CourtDisplay(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CourtsMap(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CrewLinkHandler(): null {
+  return null;
+}

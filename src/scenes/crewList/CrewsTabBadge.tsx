@@ -1,0 +1,3 @@
+export function CrewsTabBadge(): null {
+  return null;
+}

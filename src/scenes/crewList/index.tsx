@@ -1,0 +1,3 @@
+export default function CrewList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function EventSetup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NightList(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+
+type ActionTileProps = {
+  icon: LucideIcon;
+  iconColor: string;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+};
+
+export function ActionTile({
+  icon,
+  iconColor,
+  title,
+  subtitle,
+  onPress,
+}: ActionTileProps): ReactElement {
+  return (
+    <Card
+      aria-label={title}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      className="flex-1">
+      <Icon icon={icon} color={iconColor} size={23} />
+      <Text variant="heading" maxFontSizeMultiplier={1.5} className="mt-2">
+        {title}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {subtitle}
+      </Text>
+    </Card>
+  );
+}

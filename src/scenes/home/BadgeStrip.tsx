@@ -1,0 +1,3 @@
+export function BadgeStrip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunningNightCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function Legal(): null {
+  return null;
+}

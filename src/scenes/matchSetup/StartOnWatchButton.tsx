@@ -1,0 +1,3 @@
+export function StartOnWatchButton(): null {
+  return null;
+}

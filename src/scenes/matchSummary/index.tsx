@@ -1,0 +1,3 @@
+export default function MatchSummary(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type {SceneDefinitions} from './sceneDefinitions';
+
+export type SyncRoutes = {
+  Backup: undefined;
+};
+
+export const syncScenes: SceneDefinitions<SyncRoutes> = {
+  Backup: {load: () => require('scenes/backup')},
+};

@@ -1,0 +1,3 @@
+export function LeaderboardsPanel(): null {
+  return null;
+}

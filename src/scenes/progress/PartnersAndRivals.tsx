@@ -1,0 +1,3 @@
+export function PartnersAndRivals(): null {
+  return null;
+}

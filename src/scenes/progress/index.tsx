@@ -1,0 +1,3 @@
+export default function Progress(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CrewSection(): null {
+  return null;
+}

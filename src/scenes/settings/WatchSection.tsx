@@ -1,0 +1,3 @@
+export function WatchSection(): null {
+  return null;
+}

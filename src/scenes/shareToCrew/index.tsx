@@ -1,0 +1,3 @@
+export default function ShareToCrew(): null {
+  return null;
+}

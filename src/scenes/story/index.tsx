@@ -1,0 +1,3 @@
+export default function Story(): null {
+  return null;
+}
