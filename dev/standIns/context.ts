@@ -1,0 +1,8 @@
+import type {Controls} from '../controls';
+import type {DeviceStandIns} from './deviceStandIns';
+
+export type StandInContext = {
+  controls: Controls;
+  device: DeviceStandIns;
+  crewServerUrl: string;
+};

@@ -1,0 +1,3 @@
+export function WatchFrame(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export async function startWatchPreview(
+  _rootElement: HTMLElement,
+): Promise<void> {}

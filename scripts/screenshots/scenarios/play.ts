@@ -1,0 +1,103 @@
+import {clickRallies} from 'test/browser/liveScore';
+import {
+  clickControl,
+  setPreviewChoice,
+  waitForText,
+} from 'test/browser/preview';
+
+import type {Scenario} from '../scenario';
+
+const LONG_NAME = 'María de los Ángeles Fernández';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'play-first',
+    async run(page, captureState) {
+      await waitForText(page, 'Score your first match');
+      await captureState('home');
+      await clickControl(page, 'History', 'tab');
+      await waitForText(page, 'No matches yet');
+      await captureState('history');
+      await clickControl(page, 'Home', 'tab');
+      await clickControl(page, 'New match');
+      await captureState('setup');
+      await clickControl(page, 'Add player: Partner');
+      await page.getByLabel('Search or add a name').fill(`${LONG_NAME}!`);
+      await captureState('name-too-long');
+      await page.getByLabel('Search or add a name').fill(LONG_NAME);
+      await clickControl(page, /^Add “/);
+      await clickControl(page, /^First serve/);
+      await clickControl(page, LONG_NAME, 'radio');
+      await captureState('first-serve');
+      await clickControl(page, 'Done');
+      await clickControl(page, 'Pickleball', 'radio');
+      await captureState('setup-pickleball');
+      await clickControl(page, 'Start');
+      await clickRallies(page, 'AB');
+      await captureState('live-pickleball');
+      await setPreviewChoice(page, 'disk', 'full');
+      await clickRallies(page, 'A');
+      await captureState('save-failed');
+    },
+  },
+  {
+    name: 'play-season',
+    sample: 48,
+    async run(page, captureState) {
+      await waitForText(page, 'Last match');
+      await captureState('home');
+      await clickControl(page, 'Rematch');
+      await clickRallies(page, 'AAAA ABABAB');
+      await captureState('live-padel');
+      await clickControl(page, 'Match options');
+      await captureState('menu');
+      await clickControl(page, 'Correct the score or server');
+      await captureState('correct-score');
+      await clickControl(page, 'Server', 'radio');
+      await captureState('correct-server');
+      await clickControl(page, 'Apply');
+      await clickControl(page, 'Match options');
+      await clickControl(page, 'Sunlight mode', 'switch');
+      await clickControl(page, 'End match');
+      await captureState('end');
+      await clickControl(page, 'Keep playing');
+      await captureState('live-sunlight');
+      await clickControl(page, 'Match options');
+      await clickControl(page, /^Back to Home/);
+      await captureState('home-resume');
+    },
+  },
+  {
+    name: 'history',
+    sample: 48,
+    route: {name: 'Tabs', params: {tab: 'history'}},
+    async run(page, captureState) {
+      await waitForText(page, '48 matches');
+      await captureState('list');
+      await page.mouse.move(330, 280);
+      await page.mouse.down();
+      await page.mouse.move(180, 280, {steps: 10});
+      await page.mouse.up();
+      await captureState('swiped');
+    },
+  },
+  {
+    name: 'settings',
+    sample: 1,
+    route: {name: 'Settings'},
+    async run(page, captureState) {
+      await waitForText(page, 'Spoken score');
+      await captureState('top');
+      await clickControl(page, 'Español', 'radio');
+      await captureState('spanish');
+    },
+  },
+  {
+    name: 'launch',
+    controls: {disk: 'unreadable'},
+    async run(page, captureState) {
+      await waitForText(page, 'Your matches won’t open');
+      await captureState('database-failed');
+    },
+  },
+];

@@ -1,0 +1,3 @@
+module.exports = async function stopPreview() {
+  await global.previewProcess.stopProcess();
+};

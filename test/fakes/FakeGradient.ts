@@ -1,0 +1,3 @@
+export function FakeGradient(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import {createListeners} from './listeners';
+
+export function createFakeAppLifecycle() {
+  const {subscribe, emit} = createListeners<boolean>();
+  return {subscribe, setForeground: emit};
+}

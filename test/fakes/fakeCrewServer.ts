@@ -1,0 +1,5 @@
+import type {CrewServer} from 'services/crewServer';
+
+export function createFakeCrewServer(): CrewServer {
+  return {};
+}

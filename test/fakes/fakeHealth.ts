@@ -1,0 +1,5 @@
+import type {Health} from 'services/health';
+
+export function createFakeHealth(): Health {
+  return {};
+}

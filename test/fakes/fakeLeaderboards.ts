@@ -1,0 +1,5 @@
+import type {Leaderboards} from 'services/leaderboards';
+
+export function createFakeLeaderboards(): Leaderboards {
+  return {};
+}

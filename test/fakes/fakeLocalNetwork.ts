@@ -1,0 +1,5 @@
+import type {LocalNetwork} from 'services/localNetwork';
+
+export function createFakeLocalNetwork(): LocalNetwork {
+  return {};
+}

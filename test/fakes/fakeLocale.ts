@@ -1,0 +1,3 @@
+export function createFakeLocale(languageTags = ['en-GB']) {
+  return {getLanguageTags: () => languageTags, isMetric: () => true};
+}

@@ -1,0 +1,5 @@
+import type {Location} from 'services/location';
+
+export function createFakeLocation(): Location {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {MapProvider} from 'services/map';
+
+export function createFakeMapProvider(): MapProvider {
+  return {};
+}

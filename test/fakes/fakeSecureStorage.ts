@@ -1,0 +1,5 @@
+import type {SecureStorage} from 'services/secureStorage';
+
+export function createFakeSecureStorage(): SecureStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SyncStore} from 'services/syncStore';
+
+export function createFakeSyncStore(): SyncStore {
+  return {};
+}

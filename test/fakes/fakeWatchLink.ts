@@ -1,0 +1,5 @@
+import type {WatchLink} from 'services/watchLink';
+
+export function createFakeWatchLink(): WatchLink {
+  return {};
+}
