@@ -1,1 +1,2 @@
 export * from './matchHealth';
+export * from './watchMeasurements';
