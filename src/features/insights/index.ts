@@ -1,0 +1,3 @@
+export * from './analyzeMatch';
+export {listRallyRecords, tallyRallies, type RallyRecord} from './rallyRecords';
+export * from './tally';
