@@ -1,0 +1,4 @@
+export * from './games';
+export * from './replacePlayer';
+export * from './schemas';
+export * from './standings';
