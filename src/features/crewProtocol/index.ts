@@ -1,0 +1,6 @@
+export * from './errors';
+export * from './http';
+export * from './inviteLink';
+export * from './limits';
+export * from './records';
+export * from './socket';
