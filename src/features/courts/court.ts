@@ -16,3 +16,13 @@ export const courtSchema = z.object({
 });
 
 export type Court = z.infer<typeof courtSchema>;
+
+export type Coordinates = NonNullable<Court['coordinates']>;
+
+/** A court and the user's ended matches there. */
+export type CourtSummary = Court & {
+  matchCount: number;
+  wonCount: number;
+  lostCount: number;
+  lastPlayedAt: number | null;
+};

@@ -1,1 +1,4 @@
 export * from './court';
+export * from './mapCamera';
+export * from './mapPins';
+export * from './mapScale';

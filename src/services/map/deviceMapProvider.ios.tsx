@@ -1,0 +1,75 @@
+import {useEffect, useRef, type ReactElement} from 'react';
+import NativeMapView, {Marker, type Region} from 'react-native-maps';
+
+import {
+  getMapBounds,
+  getZoom,
+  type MapCamera,
+  type MapSize,
+} from 'features/courts';
+
+import type {MapProvider, MapViewProps} from '.';
+
+function getRegion(camera: MapCamera, size: MapSize): Region {
+  const [west, south, east, north] = getMapBounds(camera, size);
+  // MapKit raises an exception for a span above 180 by 360 degrees.
+  return {
+    ...camera.center,
+    latitudeDelta: north - south,
+    longitudeDelta: Math.min(360, east - west),
+  };
+}
+
+function AppleMapView({
+  size,
+  targetCamera,
+  moveDurationMs,
+  markers,
+  onCameraChange,
+}: MapViewProps): ReactElement {
+  const mapRef = useRef<NativeMapView>(null);
+  const appliedCameraRef = useRef(targetCamera);
+
+  useEffect(() => {
+    if (appliedCameraRef.current !== targetCamera) {
+      appliedCameraRef.current = targetCamera;
+      mapRef.current?.animateToRegion(
+        getRegion(targetCamera, size),
+        moveDurationMs,
+      );
+    }
+  }, [moveDurationMs, size, targetCamera]);
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      style={size}
+      initialRegion={getRegion(targetCamera, size)}
+      userInterfaceStyle="dark"
+      mapType="mutedStandard"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsPointsOfInterests={false}
+      onRegionChangeComplete={({latitude, longitude, longitudeDelta}) =>
+        onCameraChange({
+          center: {latitude, longitude},
+          zoom: getZoom(longitudeDelta, size.width),
+        })
+      }>
+      {markers.map(marker => (
+        <Marker
+          key={marker.id}
+          coordinate={marker.coordinates}
+          accessibilityRole="button"
+          accessibilityLabel={marker.label}
+          onPress={marker.onPress}>
+          {marker.content}
+        </Marker>
+      ))}
+    </NativeMapView>
+  );
+}
+
+export function createDeviceMapProvider(): MapProvider {
+  return {MapView: AppleMapView};
+}

@@ -1,5 +1,0 @@
-import type {MapProvider} from '.';
-
-export function createDeviceMapProvider(): MapProvider {
-  return {};
-}
