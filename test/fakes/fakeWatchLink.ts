@@ -1,5 +1,29 @@
-import type {WatchLink} from 'services/watchLink';
+import type {Frame} from 'features/watch';
+import type {WatchStatus} from 'services/watchLink';
 
-export function createFakeWatchLink(): WatchLink {
-  return {};
+import {createListeners} from './listeners';
+
+/** One end of a link. Its owner takes frames from `sentFrames` and delivers them with `receiveFrame`. */
+export function createFakeWatchLink() {
+  const sentFrames = createListeners<Frame>();
+  const receivedFrames = createListeners<string>();
+  const statusListeners = createListeners<WatchStatus>();
+  let status: WatchStatus = 'unpaired';
+  return {
+    sendFrame: sentFrames.emit,
+    subscribeToFrames: receivedFrames.subscribe,
+    subscribeToStatus(listener: (status: WatchStatus) => void) {
+      listener(status);
+      return statusListeners.subscribe(listener);
+    },
+    sentFrames,
+    receiveFrame: receivedFrames.emit,
+    getStatus: () => status,
+    setStatus(value: WatchStatus) {
+      status = value;
+      statusListeners.emit(value);
+    },
+  };
 }
+
+export type FakeWatchLink = ReturnType<typeof createFakeWatchLink>;

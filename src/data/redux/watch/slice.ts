@@ -1,7 +1,37 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import type {WatchStatus} from 'services/watchLink';
+
+type WatchState = {
+  status: WatchStatus;
+  /** True while the watch app uses another protocol version. */
+  isIncompatible: boolean;
+  /** The live match that was handed over and that the watch has not confirmed. */
+  pendingHandoverId: string | null;
+};
+
+const initialState: WatchState = {
+  status: 'unpaired',
+  isIncompatible: false,
+  pendingHandoverId: null,
+};
 
 export const watchSlice = createSlice({
   name: 'watch',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    changeWatchState: (
+      state,
+      {payload}: PayloadAction<Partial<WatchState>>,
+    ) => {
+      Object.assign(state, payload);
+    },
+  },
+  selectors: {
+    selectIsWatchReachable: state =>
+      state.status === 'reachable' && !state.isIncompatible,
+  },
 });
+
+export const {changeWatchState} = watchSlice.actions;
+export const {selectIsWatchReachable} = watchSlice.selectors;

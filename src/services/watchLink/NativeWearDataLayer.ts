@@ -1,0 +1,20 @@
+import {
+  TurboModuleRegistry,
+  type CodegenTypes,
+  type TurboModule,
+} from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Resolves with a `WatchStatus`. */
+  getPeerStatus(): Promise<string>;
+  /** Sends `text` with `MessageClient`, to the peers that are reachable now. */
+  sendMessage(text: string): Promise<void>;
+  /** Stores `text` with `DataClient`, replacing an undelivered item with the same `key`. */
+  putDataItem(key: string, text: string): Promise<void>;
+  /** Removes the received frames from the inbox and resolves with them, oldest first. */
+  takeFrames(): Promise<string[]>;
+  readonly onInboxChange: CodegenTypes.EventEmitter<void>;
+  readonly onPeerChange: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeWearDataLayer');

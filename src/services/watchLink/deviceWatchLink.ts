@@ -1,5 +1,0 @@
-import type {WatchLink} from '.';
-
-export function createDeviceWatchLink(): WatchLink {
-  return {};
-}
