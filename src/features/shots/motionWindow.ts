@@ -44,8 +44,8 @@ export const motionWindowSchema = z.object({
 export type MotionWindow = z.infer<typeof motionWindowSchema>;
 
 /** Each byte is `floor(value / step + 0.5)`, clamped to ±127. */
-function quantizeVector({x, y, z: depth}: Vector3, step: number): number[] {
-  return [x, y, depth].map(value =>
+function quantizeVector(vector: Vector3, step: number): number[] {
+  return [vector.x, vector.y, vector.z].map(value =>
     Math.max(
       -MAX_BYTE_VALUE,
       Math.min(MAX_BYTE_VALUE, Math.floor(value / step + 0.5)),
