@@ -9,8 +9,10 @@ export interface Spec extends TurboModule {
   getPeerStatus(): Promise<string>;
   /** Sends `text` with `MessageClient`, to the peers that are reachable now. */
   sendMessage(text: string): Promise<void>;
-  /** Stores `text` with `DataClient`, replacing an undelivered item with the same `key`. */
-  putDataItem(key: string, text: string): Promise<void>;
+  /** Stores a `DataClient` item that the receiver deletes. It replaces an undelivered one with the same `key`. */
+  putQueuedItem(key: string, text: string): Promise<void>;
+  /** Replaces the one `DataClient` item that the receiver never deletes. */
+  putLatestItem(text: string): Promise<void>;
   /** Removes the received frames from the inbox and resolves with them, oldest first. */
   takeFrames(): Promise<string[]>;
   readonly onInboxChange: CodegenTypes.EventEmitter<void>;

@@ -1,15 +1,24 @@
+import type {Frame} from 'features/watch';
+
 import type {WatchLink, WatchStatus} from '.';
 import type {Spec} from './NativeWearDataLayer';
 
 /** The link of the Android phone app and of the Wear OS app. */
 export function createDataLayerLink(dataLayer: Spec): WatchLink {
+  function transmitFrame({key, text, delivery}: Frame): Promise<void> {
+    switch (delivery) {
+      case 'immediate':
+        return dataLayer.sendMessage(text);
+      case 'queued':
+        return dataLayer.putQueuedItem(key, text);
+      case 'latest':
+        return dataLayer.putLatestItem(text);
+    }
+  }
+
   return {
-    sendFrame({key, text, delivery}) {
-      const sending =
-        delivery === 'immediate'
-          ? dataLayer.sendMessage(text)
-          : dataLayer.putDataItem(key, text);
-      sending.catch(() => undefined);
+    sendFrame(frame) {
+      transmitFrame(frame).catch(() => undefined);
     },
 
     subscribeToFrames(listener) {
