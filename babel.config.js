@@ -22,5 +22,15 @@ module.exports = {
         ],
       ],
     },
+    {
+      // A phone has no environment, so build settings are inlined.
+      test: path.join(__dirname, 'src', 'configuration'),
+      plugins: [
+        [
+          'transform-inline-environment-variables',
+          {include: ['RALLYCALL_SERVER_URL']},
+        ],
+      ],
+    },
   ],
 };
