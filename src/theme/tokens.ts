@@ -37,6 +37,9 @@ export const gradients = {
   teamB: ['#AB151C', '#56080C'],
   win: ['#2B330C', colors.card, colors.card],
   highlight: ['#3A2B08', colors.card],
+  paywall: ['#4A0A0D', '#120405', colors.background],
+  story: ['#C91D24', '#6B0C11', '#160405'],
+  photoScrim: ['#00000059', '#00000000', '#00000066', '#000000D9'],
   fadeOut: ['#05050566', '#050505E6', colors.background],
 } as const;
 

@@ -1,9 +1,4 @@
 export type Tier = 'free' | 'pro';
-export type ProductId = 'monthly' | 'yearly' | 'lifetime';
-
-export type Entitlement =
-  | {tier: 'free'}
-  | {tier: 'pro'; product: ProductId; expiresAt: number | null};
 
 export const FREE_NIGHT_PLAYER_LIMIT = 4;
 

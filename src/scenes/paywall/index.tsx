@@ -1,3 +1,86 @@
-export default function Paywall(): null {
-  return null;
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {ErrorState} from 'components/ErrorState';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {Skeleton} from 'components/Skeleton';
+import {Tag} from 'components/Tag';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+import {gradients} from 'theme/tokens';
+
+import {Benefits} from './Benefits';
+import {PlanOption} from './PlanOption';
+import {PurchaseFooter} from './PurchaseFooter';
+import {
+  usePaywallViewModel,
+  type PaywallViewModel,
+} from './usePaywallViewModel';
+
+function Plans({viewModel}: {viewModel: PaywallViewModel}): ReactElement {
+  if (viewModel.isStoreUnreachable) {
+    return (
+      <ErrorState
+        title={translate('paywall.unreachable.title')}
+        message={translate('paywall.unreachable.message')}
+        onRetry={viewModel.reloadProducts}
+      />
+    );
+  }
+  if (!viewModel.products) {
+    return <Skeleton heights={[68, 68, 68]} />;
+  }
+  return (
+    <View
+      role="radiogroup"
+      aria-label={translate('paywall.plans')}
+      className="gap-3">
+      {viewModel.products.map(product => (
+        <PlanOption
+          key={product.id}
+          product={product}
+          isSelected={product === viewModel.selectedProduct}
+          onSelect={() => viewModel.selectProduct(product.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default function Paywall(): ReactElement {
+  const viewModel = usePaywallViewModel();
+  return (
+    <Screen
+      title={translate('paywall.tag')}
+      backgroundGradient={gradients.paywall}
+      header={
+        <View className="min-h-14 flex-row items-center justify-between pl-4">
+          <IconButton
+            icon={X}
+            label={translate('common.close')}
+            onPress={viewModel.close}
+          />
+          <Button
+            label={translate('paywall.restore')}
+            variant="plain"
+            size="small"
+            isDisabled={viewModel.isBusy}
+            onPress={viewModel.restore}
+          />
+        </View>
+      }
+      footer={<PurchaseFooter viewModel={viewModel} />}>
+      <View className="flex-row">
+        <Tag label={translate('paywall.tag')} />
+      </View>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {translate(`paywall.headline.${viewModel.reason ?? 'general'}`)}
+      </Text>
+      <Benefits reason={viewModel.reason} />
+      <Plans viewModel={viewModel} />
+    </Screen>
+  );
 }
