@@ -90,3 +90,14 @@ export async function setPreviewChoice(
 export async function runPreviewAction(page: Page, id: string): Promise<void> {
   await page.evaluate(`previewControls.runAction(${JSON.stringify(id)})`);
 }
+
+export async function dragMouse(
+  page: Page,
+  from: {x: number; y: number},
+  to: {x: number; y: number},
+): Promise<void> {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, {steps: 10});
+  await page.mouse.up();
+}

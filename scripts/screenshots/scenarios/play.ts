@@ -1,6 +1,7 @@
 import {clickRallies} from 'test/browser/liveScore';
 import {
   clickControl,
+  dragMouse,
   setPreviewChoice,
   waitForText,
 } from 'test/browser/preview';
@@ -74,10 +75,7 @@ export const scenarios: Scenario[] = [
     async run(page, captureState) {
       await waitForText(page, '48 matches');
       await captureState('list');
-      await page.mouse.move(330, 280);
-      await page.mouse.down();
-      await page.mouse.move(180, 280, {steps: 10});
-      await page.mouse.up();
+      await dragMouse(page, {x: 330, y: 280}, {x: 180, y: 280});
       await captureState('swiped');
     },
   },

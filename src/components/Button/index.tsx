@@ -47,9 +47,9 @@ export function Button({
       style={{boxShadow: isFilled ? shadows.action : undefined}}>
       <View
         className={clsx(
-          'grow flex-row items-center justify-center gap-2 overflow-hidden px-4 py-2',
+          'grow flex-row items-center justify-center overflow-hidden py-2',
           radiusClass,
-          size === 'small' ? 'min-h-11' : 'min-h-13',
+          size === 'small' ? 'min-h-11 gap-1.5 px-3' : 'min-h-13 gap-2 px-4',
           isFilled && 'bg-accent',
           !isFilled &&
             variant !== 'plain' &&

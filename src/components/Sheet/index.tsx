@@ -7,8 +7,11 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {IconButton} from 'components/IconButton';
 import {NoticeHost} from 'components/NoticeHost';
 import {Text} from 'components/Text';
+import {useLayoutSize} from 'hooks/useLayoutSize';
 import {translate} from 'i18n';
 import {breakpoints, colors, radii} from 'theme/tokens';
+
+const TOP_PADDING_RATIO = 0.012;
 
 type SheetProps = {
   title: string;
@@ -27,6 +30,9 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
+  // The library positions the sheet only when the sheet's own size changes. Padding
+  // that follows the backdrop's height makes it do so after a rotation too.
+  const backdrop = useLayoutSize();
   useEffect(() => sheetRef.current?.show(), []);
 
   return (
@@ -35,16 +41,21 @@ export function Sheet({
       onClose={onClose}
       animated={!useReducedMotion()}
       defaultOverlayOpacity={0.7}
-      backdropProps={{role: 'button', 'aria-label': translate('common.close')}}
+      backdropProps={{
+        role: 'button',
+        'aria-label': translate('common.close'),
+        onLayout: backdrop.onLayout,
+      }}
       ExtraOverlayComponent={<NoticeHost />}
       containerStyle={{
         maxWidth: breakpoints.tablet,
+        paddingTop: backdrop.height * TOP_PADDING_RATIO,
         alignSelf: 'center',
         backgroundColor: colors.card,
         borderTopLeftRadius: radii.xl,
         borderTopRightRadius: radii.xl,
       }}>
-      <View className="flex-row items-center gap-2 pl-4 pr-2 pt-3">
+      <View className="flex-row items-center gap-2 pl-4 pr-2">
         <Text role="heading" variant="heading" className="flex-1">
           {title}
         </Text>

@@ -1,3 +1,70 @@
-export default function Story(): null {
-  return null;
+import Crown from 'lucide-react-native/icons/crown';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {IconButton} from 'components/IconButton';
+import {QueryContent} from 'components/QueryContent';
+import {Screen} from 'components/Screen';
+import {translate} from 'i18n';
+import {colors} from 'theme/tokens';
+
+import {StoryEditor} from './StoryEditor';
+import {useStoryViewModel} from './useStoryViewModel';
+
+export default function Story(): ReactElement {
+  const viewModel = useStoryViewModel();
+  const isDisabled = !viewModel.contentQuery.data || viewModel.isExporting;
+  return (
+    <Screen
+      title={translate('story.title')}
+      isScrollable={false}
+      trailing={
+        viewModel.hasWatermark && (
+          <IconButton
+            icon={Crown}
+            color={colors.highlight}
+            label={translate('story.removeWatermark')}
+            onPress={viewModel.removeWatermark}
+          />
+        )
+      }
+      footer={
+        <>
+          <Button
+            label={translate('common.save')}
+            variant="secondary"
+            isDisabled={isDisabled}
+            onPress={viewModel.saveImage}
+            className="flex-1"
+          />
+          <Button
+            label={translate('common.share')}
+            icon={Share}
+            isDisabled={isDisabled}
+            onPress={viewModel.shareImage}
+            className="flex-1"
+          />
+        </>
+      }>
+      <View className="flex-1 gap-3 px-4 py-1">
+        <QueryContent query={viewModel.contentQuery} skeletonHeights={[360]}>
+          {content =>
+            content ? (
+              <StoryEditor content={content} viewModel={viewModel} />
+            ) : (
+              <EmptyState
+                icon={ImageOff}
+                title={translate('story.notFound.title')}
+                message={translate('story.notFound.message')}
+              />
+            )
+          }
+        </QueryContent>
+      </View>
+    </Screen>
+  );
 }
