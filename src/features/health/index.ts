@@ -1,2 +1,3 @@
 export * from './matchHealth';
 export * from './watchMeasurements';
+export * from './workout';

@@ -15,3 +15,19 @@ export const matchHealthSchema = z.object({
 });
 
 export type MatchHealth = z.infer<typeof matchHealthSchema>;
+
+export function hasMeasurements(health: MatchHealth): boolean {
+  return (
+    health.heartRateSamples.length > 0 ||
+    [health.calories, health.stepCount, health.distanceMeters].some(
+      total => total !== null,
+    )
+  );
+}
+
+export const EMPTY_MATCH_HEALTH: MatchHealth = {
+  heartRateSamples: [],
+  calories: null,
+  stepCount: null,
+  distanceMeters: null,
+};

@@ -1,1 +1,44 @@
-export const health = {};
+export const health = {
+  store: {appleHealth: 'Apple Health', healthConnect: 'Health Connect'},
+  permissionPath: {
+    appleHealth: 'your profile › Apps › Rallycall',
+    healthConnect: 'App permissions › Rallycall',
+  },
+  problem: {
+    notRequested: 'No workout saved: health isn’t connected',
+    denied: 'No workout saved: health access is off',
+    updateRequired: 'No workout saved: update needed',
+    unavailable: 'No workout saved: no health app here',
+    failed: 'No workout saved: saving failed',
+    watchPending: 'No workout yet: waiting for your watch',
+    watchDenied: 'No workout saved: watch access is off',
+    watchFailed: 'No workout saved: the watch lost it',
+  },
+  advice: {
+    notRequested: 'Allow %{store} and this match is added.',
+    denied: 'Turn it on in %{store} (%{path}) and this match is added.',
+    updateRequired: 'Install or update %{store} and this match is added.',
+    unavailable: 'This device can’t use %{store}. The match itself is safe.',
+    failed: '%{store} didn’t take it. The match itself is safe.',
+    watchPending: 'Open Rallycall on your watch, near your phone.',
+    watchDenied: 'For your next match, turn it on in %{store} (%{path}).',
+    watchFailed: 'This can happen when another app starts a workout mid-match.',
+  },
+  action: {allow: 'Allow', open: 'Open', update: 'Update'},
+  restore: 'Allow %{store} to bring back this match’s heart rate and calories.',
+  openFailed: 'Your health app didn’t open. Try again.',
+  settings: {
+    title: 'Workouts and shots',
+    access: {
+      granted: 'On. Every match you score is saved as a workout.',
+      notRequested: 'Connect to save your matches as workouts.',
+      denied: 'Off. Allow Rallycall there to save your workouts.',
+      updateRequired: 'Install or update it to save your workouts.',
+      unavailable: 'Not available on this device.',
+    },
+    watchArm: 'Watch arm',
+    arm: {left: 'Left', right: 'Right'},
+    racketArm: 'It’s my racket arm',
+    racketArmHint: 'Shots and smash speed are only counted on the racket arm.',
+  },
+};

@@ -1,9 +1,20 @@
+import {createAction} from '@reduxjs/toolkit';
+
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppThunk} from 'data/redux/types';
-import {getMeasuredShots, type WatchMeasurements} from 'features/health';
+import {
+  getMeasuredShots,
+  hasMeasurements,
+  type WatchMeasurements,
+  type WorkoutPeriod,
+} from 'features/health';
 import {saveMatchHealth} from 'repositories/matchHealth';
 import {getMatch} from 'repositories/matchQueries';
 import {saveMatchShots} from 'repositories/shots';
+import {saveWorkoutRecord} from 'repositories/workouts';
+
+/** Has the saga save the workouts that are due. */
+export const requestWorkoutSave = createAction('health/requestWorkoutSave');
 
 /**
  * Replaces what is stored for the match, so a repeated call is harmless. The
@@ -18,10 +29,44 @@ export function saveWatchMeasurements(
     if (!(await getMatch(database, matchId))) {
       return;
     }
+    const shots = getMeasuredShots(measurements);
+    const {status} = measurements.workout;
     await saveMatchHealth(healthDatabase, matchId, measurements.health);
-    await database.runTransaction(transaction =>
-      saveMatchShots(transaction, matchId, getMeasuredShots(measurements)),
-    );
+    await database.runTransaction(async transaction => {
+      await saveMatchShots(transaction, matchId, shots);
+      await saveWorkoutRecord(
+        transaction,
+        matchId,
+        status === 'delegated'
+          ? {writer: 'phone', status: 'pending'}
+          : {writer: 'watch', status},
+      );
+    });
     dispatch(invalidateRecords(['matches', 'health']));
+  };
+}
+
+/** Shows the permission dialog, unless the user has answered it before. */
+export function requestHealthAccess(): AppThunk {
+  return async (dispatch, _getState, {services: {health}}) => {
+    if ((await health.getAccess()) === 'notRequested') {
+      await health.requestAccess();
+      dispatch(invalidateRecords(['health']));
+      dispatch(requestWorkoutSave());
+    }
+  };
+}
+
+/**
+ * Copies a match's health values from its workout, since sync and system backups
+ * leave them out. The health store must have been asked for access before.
+ */
+export function restoreMatchHealth(period: WorkoutPeriod): AppThunk {
+  return async (dispatch, _getState, {healthDatabase, services}) => {
+    const health = await services.health.readMatchHealth(period);
+    if (hasMeasurements(health)) {
+      await saveMatchHealth(healthDatabase, period.matchId, health);
+      dispatch(invalidateRecords(['health']));
+    }
   };
 }

@@ -1,5 +1,0 @@
-import type {Health} from '.';
-
-export function createDeviceHealth(): Health {
-  return {};
-}
