@@ -28,10 +28,13 @@ export const watchSlice = createSlice({
     },
   },
   selectors: {
+    selectIsWatchAppInstalled: state =>
+      state.status === 'reachable' || state.status === 'unreachable',
     selectIsWatchReachable: state =>
       state.status === 'reachable' && !state.isIncompatible,
   },
 });
 
 export const {changeWatchState} = watchSlice.actions;
-export const {selectIsWatchReachable} = watchSlice.selectors;
+export const {selectIsWatchAppInstalled, selectIsWatchReachable} =
+  watchSlice.selectors;
