@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+
+import {Chip} from '../components/Chip';
+import {Label} from '../components/Label';
+import {Page} from '../components/Page';
+import {useBackButton, useWear} from '../useWear';
+
+export function EndMatchScene({onClose}: {onClose(): void}): ReactElement {
+  const {controller, translate} = useWear();
+  useBackButton(onClose);
+  return (
+    <Page>
+      <Label role="heading" size={15} weight="black">
+        {translate('wear.end.title')}
+      </Label>
+      <Chip label={translate('liveScore.end.keepPlaying')} onPress={onClose} />
+      <Chip
+        label={translate('wear.end.save')}
+        variant="primary"
+        onPress={controller.endMatch}
+      />
+      <Chip
+        label={translate('liveScore.end.discard')}
+        variant="danger"
+        onPress={controller.discardMatch}
+      />
+    </Page>
+  );
+}
