@@ -69,3 +69,8 @@ export function findWeakness(rallies: readonly RallyRecord[]): Weakness | null {
     .sort((first, second) => second.excessLossCount - first.excessLossCount);
   return weakness;
 }
+
+/** False when even the weakest focus cost less than one rally. */
+export function isCostly({excessLossCount}: Weakness): boolean {
+  return excessLossCount >= 1;
+}

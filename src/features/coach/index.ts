@@ -1,1 +1,3 @@
+export * from './drills';
 export * from './focus';
+export * from './weeklyReport';

@@ -1,3 +1,10 @@
 export * from './analyzeMatch';
+export * from './heartRate';
+export * from './longestRallies';
+export * from './periods';
 export {listRallyRecords, tallyRallies, type RallyRecord} from './rallyRecords';
+export * from './reopening';
+export * from './resultEntry';
 export * from './tally';
+export * from './trends';
+export * from './weeks';

@@ -1,3 +1,145 @@
-export default function MatchSummary(): null {
-  return null;
+import Image from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type {ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {EmptyState} from 'components/EmptyState';
+import {IconButton} from 'components/IconButton';
+import {QueryContent} from 'components/QueryContent';
+import {Screen} from 'components/Screen';
+import {WorkoutBanner} from 'components/WorkoutBanner';
+import {translate} from 'i18n';
+
+import {Analysis} from './Analysis';
+import {ResultCard} from './ResultCard';
+import {ShareSheet} from './ShareSheet';
+import {formatScoreLine} from './summaryText';
+import {
+  useMatchSummaryViewModel,
+  type MatchSummaryViewModel,
+  type Summary,
+} from './useMatchSummaryViewModel';
+
+type SummaryContentProps = {
+  summary: Summary;
+  viewModel: MatchSummaryViewModel;
+};
+
+function SummaryContent({
+  summary,
+  viewModel,
+}: SummaryContentProps): ReactElement {
+  const isFinished = summary.match.status === 'finished';
+  const closeSheet = (): void => viewModel.setOpenSheet(null);
+  return (
+    <>
+      <Analysis
+        summary={summary}
+        isLocked={viewModel.isAnalysisLocked}
+        onUnlock={viewModel.openPaywall}>
+        <ResultCard summary={summary} />
+        {viewModel.canReopen && (
+          <Button
+            label={translate(
+              isFinished ? 'insights.undoLastPoint' : 'insights.resume',
+            )}
+            variant="secondary"
+            size="small"
+            icon={isFinished ? Undo : Play}
+            onPress={() => viewModel.reopen(summary)}
+          />
+        )}
+        <WorkoutBanner matchId={summary.match.id} />
+      </Analysis>
+      <Button
+        label={translate('history.delete.confirm')}
+        variant="danger"
+        size="small"
+        icon={Trash}
+        onPress={() => viewModel.setOpenSheet('delete')}
+        className="mt-2 self-center"
+      />
+      {viewModel.openSheet === 'share' && (
+        <ShareSheet
+          onShareText={() => viewModel.shareAsText(summary)}
+          onShareToCrew={viewModel.shareToCrew}
+          onClose={closeSheet}
+        />
+      )}
+      {viewModel.openSheet === 'delete' && (
+        <ConfirmSheet
+          title={translate('history.delete.title')}
+          message={translate('history.delete.message', {
+            match: formatScoreLine(summary),
+          })}
+          confirmLabel={translate('common.delete')}
+          onConfirm={viewModel.confirmDeletion}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+export default function MatchSummary(): ReactElement {
+  const viewModel = useMatchSummaryViewModel();
+  const hasMatch = Boolean(viewModel.summaryQuery.data);
+  return (
+    <Screen
+      title={translate('insights.title')}
+      isWide
+      trailing={
+        hasMatch && (
+          <IconButton
+            icon={Share}
+            label={translate('common.share')}
+            onPress={() => viewModel.setOpenSheet('share')}
+          />
+        )
+      }
+      footer={
+        hasMatch && (
+          <>
+            <Button
+              label={translate('insights.editPlayers')}
+              variant="secondary"
+              onPress={viewModel.openEditPlayers}
+              className="max-w-[55%]"
+            />
+            <Button
+              label={translate('insights.story')}
+              icon={Image}
+              onPress={viewModel.openStory}
+              className="flex-1"
+            />
+          </>
+        )
+      }>
+      <QueryContent
+        query={viewModel.summaryQuery}
+        skeletonHeights={[160, 140, 230]}>
+        {summary =>
+          summary ? (
+            <SummaryContent summary={summary} viewModel={viewModel} />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={translate('insights.notFound.title')}
+              message={translate('insights.notFound.message')}>
+              <Button
+                label={translate('insights.notFound.action')}
+                variant="secondary"
+                onPress={viewModel.goBack}
+              />
+            </EmptyState>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
 }

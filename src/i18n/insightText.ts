@@ -1,0 +1,66 @@
+import {
+  getWinRate,
+  isSuperTiebreakEntry,
+  type RallyRecord,
+  type Tally,
+} from 'features/insights';
+import {
+  formatMatchScore,
+  getScoreboard,
+  sumScore,
+  type MatchRules,
+  type MatchState,
+  type Sport,
+} from 'features/scoring';
+
+import {formatNumber, formatPercent, joinDetails} from './format';
+import {translate} from './translate';
+
+/** "Set 2", "Tie-break" or "Game 1". */
+export function formatSetName(rules: MatchRules, setIndex: number): string {
+  return isSuperTiebreakEntry(rules, setIndex)
+    ? translate('insights.tiebreak')
+    : translate(`insights.setName.${rules.sport}`, {number: setIndex + 1});
+}
+
+/** Team A first: "6-4 3-2 · 30-15" or "7-5". */
+export function formatRunningScore(state: MatchState): string {
+  const {points, isSuperTiebreak} = getScoreboard(state);
+  const hasGamePoints =
+    state.sport === 'padel' && !isSuperTiebreak && sumScore(state.points) > 0;
+  return joinDetails(
+    formatMatchScore(state),
+    hasGamePoints && `${points.A}-${points.B}`,
+  );
+}
+
+/** "We won it · Break point" */
+export function formatRallyOutcome(rally: RallyRecord): string {
+  const stake = rally.isDecidingPoint ? 'decidingPoint' : 'breakPoint';
+  return joinDetails(
+    translate(`insights.rally.winner.${rally.winner}`),
+    rally.isBreakPoint && translate(`insights.rally.${stake}`),
+  );
+}
+
+/** "7 points" in padel; "7 rallies" in pickleball, where a won rally may score nothing. */
+export function formatRallyCount(sport: Sport, count: number): string {
+  return translate(`insights.rallyCount.${sport}`, {count});
+}
+
+/** "62%", or a dash for an empty tally. */
+export function formatWinRate(tally: Tally): string {
+  const winRate = getWinRate(tally);
+  // Rounded as in `getPercentageChange`, so that a change equals the difference of two rates.
+  return winRate === null
+    ? '–'
+    : formatPercent(Math.round(winRate * 100) / 100);
+}
+
+/** "31 of 50" */
+export function formatTally({wonCount, totalCount}: Tally): string {
+  return translate('insights.tally', {
+    won: formatNumber(wonCount),
+    total: formatNumber(totalCount),
+  });
+}
