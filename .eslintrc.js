@@ -105,7 +105,7 @@ module.exports = {
       },
     },
     {
-      files: [...TEST_FILES, 'test/**'],
+      files: [...TEST_FILES, 'test/**', '*.bench.tsx'],
       env: {jest: true, node: true},
       rules: {'jest/no-focused-tests': 'error'},
     },

@@ -7,6 +7,7 @@ import type {InitialRoute} from 'scenes';
 import {createControls} from './controls';
 import {loadSampleData} from './sampleData';
 import {createPreviewServices} from './standIns';
+import {suppressClickAfterDrag} from './suppressClickAfterDrag';
 
 const SAMPLE_MATCH_COUNT = 48;
 
@@ -45,6 +46,7 @@ export async function startPhonePreview(
   // The parameters apply once: a reload then behaves like a restart of the app.
   history.replaceState(null, '', '/');
   window.previewControls = controls;
+  suppressClickAfterDrag();
   createRoot(rootElement).render(
     <App services={services} initialRoute={initialRoute} />,
   );

@@ -88,6 +88,7 @@ export const fontSizes = {
   '3xl': {size: 34, lineHeight: 42},
 } as const;
 
-export const breakpoints = {tablet: 600, wide: 960} as const;
+/** `tablet` and `wide` are window widths; `short` is a window height. */
+export const breakpoints = {tablet: 600, wide: 960, short: 700} as const;
 
 export const SKEW_TRANSFORM = [{skewX: '-12deg'}];

@@ -1,5 +1,11 @@
 import {clickRallies} from './liveScore';
-import {clickControl, launchBrowser, openPreview, waitForText} from './preview';
+import {
+  clickControl,
+  dragMouse,
+  launchBrowser,
+  openPreview,
+  waitForText,
+} from './preview';
 
 let browser;
 beforeAll(async () => (browser = await launchBrowser()));
@@ -69,4 +75,17 @@ test('on a desktop, the dev panel loads sample history into the framed app', asy
     .frameLocator('[title=Phone]')
     .getByRole('heading', {name: /^Ready/});
   expect(await greeting.textContent()).toBe('Ready, Maya?');
+});
+
+test('a swipe in History reveals Delete, which removes the match', async () => {
+  const {page} = await openPreview(browser, {
+    sample: 3,
+    route: {name: 'Tabs', params: {tab: 'history'}},
+  });
+  await waitForText(page, '3 matches');
+  await dragMouse(page, {x: 330, y: 230}, {x: 180, y: 230});
+  await page.getByText('Delete', {exact: true}).first().click();
+  await clickControl(page, 'Delete match');
+  await waitForText(page, '2 matches');
+  expect(await page.getByRole('group', {name: / against /}).count()).toBe(2);
 });

@@ -107,10 +107,10 @@ describe('History', () => {
 
   test('deletes a match only after the confirmation', async () => {
     await openHistory();
-    await screen.findByLabelText(/: 0-11$/);
-    fireEvent.press(
-      screen.getAllByText('Delete', {includeHiddenElements: true})[0],
-    );
+    const score = await screen.findByLabelText(/: 6-0 6-0$/);
+    fireEvent(score, 'accessibilityAction', {
+      nativeEvent: {actionName: 'delete'},
+    });
     await flushUpdates();
     expect(screen.getByText('2 matches · 1 won')).toBeOnTheScreen();
 

@@ -49,13 +49,14 @@ export function Sheet({
       ExtraOverlayComponent={<NoticeHost />}
       containerStyle={{
         maxWidth: breakpoints.tablet,
-        paddingTop: backdrop.height * TOP_PADDING_RATIO,
         alignSelf: 'center',
         backgroundColor: colors.card,
         borderTopLeftRadius: radii.xl,
         borderTopRightRadius: radii.xl,
       }}>
-      <View className="flex-row items-center gap-2 pl-4 pr-2">
+      <View
+        className="flex-row items-center gap-2 pl-4 pr-2"
+        style={{paddingTop: backdrop.height * TOP_PADDING_RATIO}}>
         <Text role="heading" variant="heading" className="flex-1">
           {title}
         </Text>

@@ -1,11 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -29,7 +23,6 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   const renderDeleteButton = (): ReactElement => (
@@ -53,12 +46,8 @@ export function SwipeToDelete({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
-      onSwipeableClose={() => setOpenItemId(null)}
       renderRightActions={renderDeleteButton}>
       {children}
-      {/* While the row is open, a tap on it closes it and does not press `children`. */}
-      {openItemId === itemId && <View className="absolute inset-0" />}
     </Swipeable>
   );
 }

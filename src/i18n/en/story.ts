@@ -35,7 +35,7 @@ export const story = {
     serve: 'Won on serve',
     topSmash: 'Top smash',
     shots: 'Shots',
-    calories: 'kcal',
+    calories: 'Calories',
     peakHeartRate: 'Peak bpm',
   },
   removeWatermark: 'Remove the watermark with Pro',

@@ -37,7 +37,7 @@ export const story: typeof english = {
     serve: 'Ganados al saque',
     topSmash: 'Mejor remate',
     shots: 'Golpes',
-    calories: 'kcal',
+    calories: 'Calorías',
     peakHeartRate: 'Pulso máximo',
   },
   removeWatermark: 'Quita la marca de agua con Pro',

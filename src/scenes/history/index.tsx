@@ -26,7 +26,7 @@ export default function History(): ReactElement {
             variant="caption"
             tone="secondary"
             maxFontSizeMultiplier={1.3}
-            className="max-w-[42%] text-right">
+            className="max-w-[50%] text-right">
             {viewModel.countText}
           </Text>
           <IconButton

@@ -54,8 +54,7 @@ function ServeRow({team, viewModel}: TeamPanelProps): ReactElement {
       <Text
         variant="bodyStrong"
         tone={isSunlight ? 'inverse' : 'primary'}
-        numberOfLines={1}
-        ellipsizeMode="middle"
+        numberOfLines={2}
         maxFontSizeMultiplier={1.5}
         className="flex-1">
         {viewModel.serveText}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button} from 'components/Button';
 import {ErrorState} from 'components/ErrorState';
@@ -10,7 +10,7 @@ import {Skeleton} from 'components/Skeleton';
 import {Tag} from 'components/Tag';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
-import {gradients} from 'theme/tokens';
+import {breakpoints, gradients} from 'theme/tokens';
 
 import {Benefits} from './Benefits';
 import {PlanOption} from './PlanOption';
@@ -52,6 +52,7 @@ function Plans({viewModel}: {viewModel: PaywallViewModel}): ReactElement {
 
 export default function Paywall(): ReactElement {
   const viewModel = usePaywallViewModel();
+  const isShortScreen = useWindowDimensions().height < breakpoints.short;
   return (
     <Screen
       title={translate('paywall.tag')}
@@ -76,7 +77,10 @@ export default function Paywall(): ReactElement {
       <View className="flex-row">
         <Tag label={translate('paywall.tag')} />
       </View>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text
+        role="heading"
+        variant={isShortScreen ? 'figure' : 'display'}
+        maxFontSizeMultiplier={1.3}>
         {translate(`paywall.headline.${viewModel.reason ?? 'general'}`)}
       </Text>
       <Benefits reason={viewModel.reason} />
