@@ -13,7 +13,7 @@ import {
   type Sport,
 } from 'features/scoring';
 
-import {formatNumber, formatPercent, joinDetails} from './format';
+import {formatDate, formatNumber, formatPercent, joinDetails} from './format';
 import {translate} from './translate';
 
 /** "Set 2", "Tie-break" or "Game 1". */
@@ -63,4 +63,9 @@ export function formatTally({wonCount, totalCount}: Tally): string {
     won: formatNumber(wonCount),
     total: formatNumber(totalCount),
   });
+}
+
+/** "4 Jan" */
+export function formatShortDate(timestampMs: number): string {
+  return formatDate(timestampMs, {day: 'numeric', month: 'short'});
 }

@@ -11,13 +11,21 @@ import {
 import type {Drill} from './drills';
 import {MIN_FOCUS_RALLY_COUNT} from './focus';
 
-export type DrillVerdict = 'improved' | 'unchanged' | 'declined' | 'tooFew';
+type DrillVerdict = 'improved' | 'unchanged' | 'declined' | 'tooFew';
+
+/** The tallies are those of the drill's focus. */
+export type DrillReview = {
+  drill: Drill;
+  verdict: DrillVerdict;
+  tally: Tally;
+  previousTally: Tally;
+};
 
 export type WeeklyReport = {
   week: PeriodSummary;
   previousWeek: PeriodSummary;
   /** The last drill of the previous week, and how its focus changed since. */
-  drillReview: {drill: Drill; verdict: DrillVerdict} | null;
+  drillReview: DrillReview | null;
 };
 
 function getDrillVerdict(previous: Tally, current: Tally): DrillVerdict {
@@ -42,15 +50,15 @@ export function createWeeklyReport(
     matches,
     getWeekRange(getWeekStart(timestampMs, -1)),
   );
+  if (!drill) {
+    return {week, previousWeek, drillReview: null};
+  }
+  const tally = week.tallies[drill.focus];
+  const previousTally = previousWeek.tallies[drill.focus];
+  const verdict = getDrillVerdict(previousTally, tally);
   return {
     week,
     previousWeek,
-    drillReview: drill && {
-      drill,
-      verdict: getDrillVerdict(
-        previousWeek.tallies[drill.focus],
-        week.tallies[drill.focus],
-      ),
-    },
+    drillReview: {drill, verdict, tally, previousTally},
   };
 }

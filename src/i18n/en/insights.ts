@@ -122,6 +122,7 @@ export const insights = {
     action: 'Go back',
   },
   addResult: {
+    checkScore: 'Check the final score.',
     save: 'Save result',
     score: 'Final score',
     ifPlayed: 'If played',

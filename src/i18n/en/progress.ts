@@ -1,5 +1,6 @@
 export const progress = {
   title: 'Progress',
+  switchSport: '%{sport}. Switch sport',
   sections: {
     label: 'Show',
     trends: 'Trends',
@@ -15,7 +16,12 @@ export const progress = {
   },
   trend: {
     heading: '%{metric} · %{weeks} weeks',
-    winRate: 'Win rate',
+    name: {
+      matches: 'Win rate',
+      points: 'Points won',
+      serve: 'Won on serve',
+      return: 'Won on return',
+    },
     metricLabel: 'Statistic',
     metric: {
       matches: 'Wins',
@@ -24,7 +30,7 @@ export const progress = {
       return: 'Return',
     },
     change: '%{change} since %{date}',
-    sample: '%{tally} in the %{weeks} weeks to %{date}',
+    sample: '%{tally} in the %{weeks} weeks from %{date}',
     summary: '%{metric} by week: %{values}',
     tooFewTitle: 'Not enough play yet',
     tooFewMatches:
@@ -44,15 +50,13 @@ export const progress = {
     comebacks: 'Comeback wins',
   },
   week: {
-    current: 'This week',
     previous: 'Previous week',
     next: 'Next week',
     range: '%{start} – %{end}',
     record: '%{won} won, %{lost} lost',
     onCourt: '%{duration} on court',
-    comparison: 'Against the week before',
-    before: '%{tally} · was %{percent}',
-    weekBefore: 'Week before: %{details}',
+    was: 'was %{percent}',
+    weekBefore: 'The week before',
     empty: 'No matches',
     emptyHint: 'Play or add a match and the report fills in.',
     drillReview: 'Did the drill work?',
@@ -67,7 +71,7 @@ export const progress = {
     tooFewDetail:
       'The coach needs %{minimum} of these rallies in the week. It has %{played}.',
     nextDrill: 'Work on this next',
-    nextDrillDetail: 'From the last match of the week.',
+    nextDrillDetail: 'Where the week’s last match left the most room.',
   },
   locked: {
     trends: {

@@ -124,6 +124,7 @@ export const insights: typeof english = {
     action: 'Volver',
   },
   addResult: {
+    checkScore: 'Revisa el resultado final.',
     save: 'Guardar resultado',
     score: 'Resultado final',
     ifPlayed: 'Si se jugó',

@@ -2,6 +2,7 @@ import type {progress as english} from 'i18n/en/progress';
 
 export const progress: typeof english = {
   title: 'Progreso',
+  switchSport: '%{sport}. Cambiar de deporte',
   sections: {
     label: 'Mostrar',
     trends: 'Evolución',
@@ -17,7 +18,12 @@ export const progress: typeof english = {
   },
   trend: {
     heading: '%{metric} · %{weeks} semanas',
-    winRate: 'Victorias',
+    name: {
+      matches: 'Victorias',
+      points: 'Puntos ganados',
+      serve: 'Ganados al saque',
+      return: 'Ganados al resto',
+    },
     metricLabel: 'Estadística',
     metric: {
       matches: 'Victorias',
@@ -26,7 +32,7 @@ export const progress: typeof english = {
       return: 'Resto',
     },
     change: '%{change} desde el %{date}',
-    sample: '%{tally} en las %{weeks} semanas hasta el %{date}',
+    sample: '%{tally} en las %{weeks} semanas desde el %{date}',
     summary: '%{metric} por semana: %{values}',
     tooFewTitle: 'Aún faltan datos',
     tooFewMatches:
@@ -46,15 +52,13 @@ export const progress: typeof english = {
     comebacks: 'Remontadas',
   },
   week: {
-    current: 'Esta semana',
     previous: 'Semana anterior',
     next: 'Semana siguiente',
     range: '%{start} – %{end}',
-    record: 'Ganados %{won} · perdidos %{lost}',
+    record: 'Ganados: %{won}, perdidos: %{lost}',
     onCourt: '%{duration} en pista',
-    comparison: 'Frente a la semana anterior',
-    before: '%{tally} · antes %{percent}',
-    weekBefore: 'Semana anterior: %{details}',
+    was: 'antes %{percent}',
+    weekBefore: 'La semana anterior',
     empty: 'Sin partidos',
     emptyHint: 'Juega o añade un partido y verás aquí el informe.',
     drillReview: '¿Funcionó el ejercicio?',
@@ -69,7 +73,7 @@ export const progress: typeof english = {
     tooFewDetail:
       'El entrenador necesita %{minimum} de estos puntos en la semana. Tiene %{played}.',
     nextDrill: 'Lo próximo que trabajar',
-    nextDrillDetail: 'Según el último partido de la semana.',
+    nextDrillDetail: 'Lo más mejorable del último partido de la semana.',
   },
   locked: {
     trends: {

@@ -1,0 +1,33 @@
+import {
+  isSuperTiebreakEntry,
+  type EntryError,
+  type SetEntry,
+} from 'features/insights';
+import type {MatchRules} from 'features/scoring';
+import {translate} from 'i18n';
+
+export function formatEntryError(
+  error: EntryError,
+  rules: MatchRules,
+  entries: readonly SetEntry[],
+): string {
+  if (error.type !== 'impossibleSet') {
+    return translate(`insights.addResult.error.${error.type}`);
+  }
+  const {A, B} = entries[error.setIndex].score;
+  const score = `${A.trim()}–${B.trim()}`;
+  if (rules.sport === 'pickleball') {
+    return translate('insights.addResult.error.impossibleGame', {
+      score,
+      points: rules.gameTo,
+    });
+  }
+  return isSuperTiebreakEntry(rules, error.setIndex)
+    ? translate('insights.addResult.error.impossibleSuperTiebreak', {score})
+    : translate('insights.addResult.error.impossibleSet', {
+        score,
+        games: rules.tiebreakAt,
+        longGames: rules.tiebreakAt + 1,
+        shortGames: rules.tiebreakAt - 1,
+      });
+}
