@@ -1,10 +1,12 @@
 import type {AppServices} from 'services';
-import {createFakeWatchLink} from 'test/fakes/fakeWatchLink';
 
+import {createPhoneLink, LINK_OPTIONS} from '../watch/broadcastLink';
 import type {StandInContext} from './context';
 
-export function createWatchStandIns(
-  _context: StandInContext,
-): Pick<AppServices, 'watchLink'> {
-  return {watchLink: createFakeWatchLink()};
+export function createWatchStandIns({
+  controls,
+}: StandInContext): Pick<AppServices, 'watchLink'> {
+  const watchLink = createPhoneLink();
+  controls.addChoice('watch', 'Watch', LINK_OPTIONS, watchLink.setOption);
+  return {watchLink};
 }
