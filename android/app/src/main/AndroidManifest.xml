@@ -85,6 +85,14 @@
             </intent-filter>
         </activity-alias>
 
+        <service android:name="app.rallycall.wear.WearFrameService" android:exported="true">
+            <intent-filter>
+                <action android:name="com.google.android.gms.wearable.MESSAGE_RECEIVED" />
+                <action android:name="com.google.android.gms.wearable.DATA_CHANGED" />
+                <data android:scheme="wear" android:host="*" android:pathPrefix="/rallycall/" />
+            </intent-filter>
+        </service>
+
         <!-- Makes Google Play services install the photo picker below Android 13. -->
         <service
             android:name="com.google.android.gms.metadata.ModuleDependencies"
