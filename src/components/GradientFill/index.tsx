@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {useServices} from 'hooks/useServices';
@@ -14,7 +14,7 @@ type GradientFillProps = {
 };
 
 /** Fills its parent, behind later siblings. A rounded parent needs `overflow-hidden`. */
-export function GradientFill({
+export const GradientFill = memo(function GradientFillContent({
   colors,
   direction = 'diagonal',
 }: GradientFillProps): ReactElement {
@@ -26,4 +26,4 @@ export function GradientFill({
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

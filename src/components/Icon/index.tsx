@@ -6,7 +6,8 @@ import {colors} from 'theme/tokens';
 
 type IconProps = {icon: LucideIcon; color?: string; size?: number};
 
-function IconContent({
+/** A decorative icon: the control around it carries the label. */
+export const Icon = memo(function IconContent({
   icon: Glyph,
   color = colors.text,
   size = 20,
@@ -16,7 +17,4 @@ function IconContent({
       <Glyph color={color} size={size} />
     </View>
   );
-}
-
-/** A decorative icon: the control around it carries the label. */
-export const Icon = memo(IconContent);
+});

@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Pressable} from 'react-native';
 
 import {Icon} from 'components/Icon';
@@ -14,7 +14,7 @@ type UndoButtonProps = {
   onPress(): void;
 };
 
-export function UndoButton({
+export const UndoButton = memo(function UndoButtonContent({
   isDisabled,
   isSunlight,
   onPress,
@@ -41,4 +41,4 @@ export function UndoButton({
       </Text>
     </Pressable>
   );
-}
+});

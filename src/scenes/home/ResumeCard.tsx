@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -12,7 +13,12 @@ import {HeroCard} from './HeroCard';
 
 /** It selects the live match itself, so that a rally does not render the rest of Home. */
 export function ResumeCard({onPress}: {onPress(): void}): ReactElement | null {
-  const match = useAppSelector(state => state.liveMatch.match);
+  const isFocused = useIsFocused();
+  const match = useAppSelector(
+    state => state.liveMatch.match,
+    // Behind Live Score, rendering would only slow each tap.
+    (previous, next) => previous === next || !isFocused,
+  );
   const {getTeamNames} = usePlayerNames();
   if (!match) {
     return null;

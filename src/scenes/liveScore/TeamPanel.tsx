@@ -1,96 +1,103 @@
 import {clsx} from 'clsx';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ScorePanel} from 'components/ScorePanel';
-import {ServeBall} from 'components/ServeBall';
 import {Text} from 'components/Text';
-import type {Team} from 'features/scoring';
+import type {Scoreboard, Sport, Team} from 'features/scoring';
 import {translate} from 'i18n';
-import {colors} from 'theme/tokens';
 
-import {ServeDiagram} from './ServeDiagram';
-import type {LiveScoreViewModel} from './useLiveScoreViewModel';
+import {ServeRow} from './ServeRow';
 
-type TeamPanelProps = {team: Team; viewModel: LiveScoreViewModel};
+/** Only primitives and stable references, so that a rally renders just the panel that changed. */
+export type TeamPanelProps = {
+  sport: Sport;
+  team: Team;
+  name: string;
+  points: string;
+  /** The team's score in each completed set, separated by en spaces. */
+  setScoresText: string;
+  /** Null when the current set is not counted in games. */
+  gamesWon: number | null;
+  /** Both are null while the other team serves. */
+  serveText: string | null;
+  serveSide: Scoreboard['serveSide'] | null;
+  isSunlight: boolean;
+  isDisabled: boolean;
+  onRally(team: Team): void;
+  onLongPress(): void;
+};
 
-function SetScores({team, viewModel}: TeamPanelProps): ReactElement {
-  const {scoreboard, state, settings} = viewModel;
-  const tone = settings.isSunlightMode ? 'inverse' : 'primary';
-  const hasCurrentSet =
-    state.sport === 'padel' && !scoreboard.isSuperTiebreak && !state.winner;
+const SetScores = memo(function SetScoresContent({
+  team,
+  setScoresText,
+  gamesWon,
+  isSunlight,
+}: Pick<
+  TeamPanelProps,
+  'team' | 'setScoresText' | 'gamesWon' | 'isSunlight'
+>): ReactElement {
+  const tone = isSunlight ? 'inverse' : 'primary';
   return (
     <>
-      {scoreboard.completedSets.map(({score}, setIndex) => (
-        <Text
-          key={setIndex}
-          variant="figure"
-          tone={tone}
-          maxFontSizeMultiplier={1.3}
-          className="px-1 opacity-75">
-          {score[team]}
-        </Text>
-      ))}
-      {hasCurrentSet && (
+      <Text
+        variant="figure"
+        tone={tone}
+        maxFontSizeMultiplier={1.3}
+        className="px-1 opacity-75">
+        {setScoresText}
+      </Text>
+      {gamesWon !== null && (
         <View
           className={clsx(
             'min-w-11 items-center rounded-md',
-            settings.isSunlightMode ? 'bg-sunlightSurface' : 'bg-black/40',
+            isSunlight ? 'bg-sunlightSurface' : 'bg-black/40',
           )}>
           <Text variant="title" tone={tone} maxFontSizeMultiplier={1.3}>
-            {scoreboard.gamesWon[team]}
+            {gamesWon}
           </Text>
         </View>
       )}
     </>
   );
-}
+});
 
-function ServeRow({team, viewModel}: TeamPanelProps): ReactElement {
-  const isSunlight = viewModel.settings.isSunlightMode;
-  return (
-    <View className="flex-row items-center gap-2 pr-12">
-      <ServeBall isSunlight={isSunlight} />
-      <Text
-        variant="bodyStrong"
-        tone={isSunlight ? 'inverse' : 'primary'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
-        className="flex-1">
-        {viewModel.serveText}
-      </Text>
-      <ServeDiagram
-        sport={viewModel.state.sport}
-        team={team}
-        side={viewModel.scoreboard.serveSide}
-        lineColor={isSunlight ? colors.sunlightText : colors.white}
-        areaColor={isSunlight ? colors.sunlightTeamA : colors.teamA}
-      />
-    </View>
-  );
-}
-
-export function TeamPanel(props: TeamPanelProps): ReactElement {
-  const {team, viewModel} = props;
-  const {scoreboard, teamNames} = viewModel;
-  const isServing = scoreboard.servingTeam === team && !scoreboard.winner;
-  const points = scoreboard.points[team];
-  const label = translate('liveScore.rallyLabel', {
-    team: teamNames[team],
-    points,
-  });
+export const TeamPanel = memo(function TeamPanelContent({
+  sport,
+  setScoresText,
+  gamesWon,
+  serveText,
+  serveSide,
+  onRally,
+  ...panelProps
+}: TeamPanelProps): ReactElement {
+  const {team, name, points, isSunlight} = panelProps;
+  const label = translate('liveScore.rallyLabel', {team: name, points});
   return (
     <ScorePanel
-      team={team}
-      name={teamNames[team]}
-      points={points}
-      label={isServing ? `${label}. ${viewModel.serveText}` : label}
-      isSunlight={viewModel.settings.isSunlightMode}
-      isDisabled={!viewModel.isEditable}
-      onPress={() => viewModel.scoreRally(team)}
-      onLongPress={() => viewModel.setOpenSheet('end')}
-      trailing={<SetScores {...props} />}
-      footer={isServing && <ServeRow {...props} />}
+      {...panelProps}
+      label={serveText ? `${label}. ${serveText}` : label}
+      onPress={() => onRally(team)}
+      trailing={
+        <SetScores
+          team={team}
+          setScoresText={setScoresText}
+          gamesWon={gamesWon}
+          isSunlight={isSunlight}
+        />
+      }
+      footer={
+        serveText &&
+        serveSide && (
+          <ServeRow
+            sport={sport}
+            team={team}
+            text={serveText}
+            side={serveSide}
+            isSunlight={isSunlight}
+          />
+        )
+      }
     />
   );
-}
+});

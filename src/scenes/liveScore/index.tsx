@@ -35,9 +35,9 @@ function LiveMatch({match}: {match: Match}): ReactElement {
         </View>
       )}
       {!viewModel.isEditable && <WatchMatchBanner match={match} />}
-      <TeamPanel team="B" viewModel={viewModel} />
+      <TeamPanel {...viewModel.getPanelProps('B')} />
       <StatusBand viewModel={viewModel} />
-      <TeamPanel team="A" viewModel={viewModel} />
+      <TeamPanel {...viewModel.getPanelProps('A')} />
       {viewModel.openSheet && (
         <MatchSheet page={viewModel.openSheet} viewModel={viewModel} />
       )}

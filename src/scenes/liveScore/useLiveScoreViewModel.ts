@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import {
   recordCorrection,
@@ -28,6 +28,8 @@ import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {formatRules, formatSpokenScore, joinDetails, translate} from 'i18n';
 import {useStackNavigation} from 'scenes/navigation/routes';
 
+import type {TeamPanelProps} from './TeamPanel';
+
 export type LiveSheet = 'menu' | 'correct' | 'end';
 
 export type LiveScoreViewModel = {
@@ -36,7 +38,7 @@ export type LiveScoreViewModel = {
   scoreboard: Scoreboard;
   teamNames: Record<Team, string>;
   stageText: string;
-  serveText: string;
+  getPanelProps(team: Team): TeamPanelProps;
   /** False while the watch scores the match. */
   isEditable: boolean;
   hasSaveFailed: boolean;
@@ -44,7 +46,6 @@ export type LiveScoreViewModel = {
   openSheet: LiveSheet | null;
   setOpenSheet(sheet: LiveSheet | null): void;
   changeSettings(changes: Partial<Settings>): void;
-  scoreRally(winner: Team): void;
   undoAction(): void;
   applyCorrection(action: MatchAction): void;
   retrySave(): void;
@@ -80,7 +81,7 @@ export function useLiveScoreViewModel(match: Match): LiveScoreViewModel {
   const scoreboard = getScoreboard(state);
   const teamNames = getTeamNames(match.setup);
   const {servingTeam, serverIndex, serverId, serveSide} = scoreboard;
-  const isUnnamedMeServing = serverId === MY_PLAYER_ID && !findName(serverId);
+  const isEditable = match.writer === 'phone';
 
   useScreenWakeLock();
   useScoreFeedback({
@@ -88,6 +89,46 @@ export function useLiveScoreViewModel(match: Match): LiveScoreViewModel {
     outcome: scoreboard.lastOutcome,
     getSpokenText: () => formatSpokenScore(scoreboard, state.rules, teamNames),
   });
+
+  const scoreRally = useCallback(
+    (winner: Team) => dispatch(recordRally(winner)),
+    [dispatch],
+  );
+  const undoAction = useCallback(() => dispatch(undoLiveAction()), [dispatch]);
+  const openEndSheet = useCallback(() => setOpenSheet('end'), []);
+
+  function formatServe(): string {
+    const isUnnamedMe = serverId === MY_PLAYER_ID && !findName(serverId);
+    return translate(isUnnamedMe ? 'liveScore.youServe' : 'liveScore.serves', {
+      name: getSlotName(state.teams, {
+        team: servingTeam,
+        playerIndex: serverIndex,
+      }),
+      side: translate(`liveScore.side.${serveSide}`),
+    });
+  }
+
+  function getPanelProps(team: Team): TeamPanelProps {
+    const isServing = team === servingTeam && !state.winner;
+    const hasGames =
+      state.sport === 'padel' && !scoreboard.isSuperTiebreak && !state.winner;
+    return {
+      sport: state.sport,
+      team,
+      name: teamNames[team],
+      points: scoreboard.points[team],
+      setScoresText: state.completedSets
+        .map(({score}) => score[team])
+        .join('\u2002'),
+      gamesWon: hasGames ? scoreboard.gamesWon[team] : null,
+      serveText: isServing ? formatServe() : null,
+      serveSide: isServing ? serveSide : null,
+      isSunlight: settings.isSunlightMode,
+      isDisabled: !isEditable,
+      onRally: scoreRally,
+      onLongPress: openEndSheet,
+    };
+  }
 
   function closeSheetAndRun(work: () => Promise<unknown>): void {
     setOpenSheet(null);
@@ -100,24 +141,14 @@ export function useLiveScoreViewModel(match: Match): LiveScoreViewModel {
     scoreboard,
     teamNames,
     stageText: formatStage(scoreboard, state.rules),
-    serveText: translate(
-      isUnnamedMeServing ? 'liveScore.youServe' : 'liveScore.serves',
-      {
-        name: getSlotName(state.teams, {
-          team: servingTeam,
-          playerIndex: serverIndex,
-        }),
-        side: translate(`liveScore.side.${serveSide}`),
-      },
-    ),
-    isEditable: match.writer === 'phone',
+    getPanelProps,
+    isEditable,
     hasSaveFailed,
     settings,
     openSheet,
     setOpenSheet,
     changeSettings: changes => dispatch(changeSettings(changes)),
-    scoreRally: winner => dispatch(recordRally(winner)),
-    undoAction: () => dispatch(undoLiveAction()),
+    undoAction,
     applyCorrection: action =>
       closeSheetAndRun(() => dispatch(recordCorrection(action))),
     retrySave: () => dispatch(saveLiveMatch()),
