@@ -5,7 +5,12 @@ import {
   createSecret,
   TestUser,
 } from './support/client';
-import {getOutcome, REPOSITORIES, setUpCrew} from './support/contract';
+import {
+  getOutcome,
+  REPOSITORIES,
+  setUpCrew,
+  setUpServer,
+} from './support/contract';
 import {connectSocket} from './support/socket';
 
 const ROLES = ['impostor', 'outsider', 'leaver', 'removed', 'member', 'owner'];
@@ -106,11 +111,7 @@ const CASES = [
 ];
 
 describe.each(REPOSITORIES)('authorization on $name', ({startServer}) => {
-  let server;
-  beforeAll(async () => {
-    server = await startServer();
-  });
-  afterAll(() => server?.closeServer());
+  const server = setUpServer(startServer);
 
   /** The impostor presents the owner's authorRef with another token. */
   async function setUpRoles() {

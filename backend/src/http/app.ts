@@ -9,6 +9,7 @@ import {createAppLinkRouter} from '../routes/appLinks';
 import {createCrewRouter} from '../routes/crews';
 import {createHealthRouter} from '../routes/health';
 import {createInviteRouter} from '../routes/invites';
+import {createLandingRouter} from '../routes/landing';
 import {createMediaRouter} from '../routes/media';
 import {createMemberRouter} from '../routes/members';
 import {createPostRouter} from '../routes/posts';
@@ -44,6 +45,7 @@ export function createApp(
     .use(helmet({contentSecurityPolicy: CONTENT_SECURITY_POLICY}))
     .use(createHealthRouter(hub))
     .use(createRequestLimit(context))
+    .use(createLandingRouter(appListing))
     .use(createAppLinkRouter(appListing))
     .use('/crews', (_request, response, next) => {
       response.set('Cache-Control', 'no-store');

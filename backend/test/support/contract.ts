@@ -1,7 +1,13 @@
+/* eslint-env jest */
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {CrewError} from 'features/crewProtocol';
-import {startMemoryCrewServer, startPostgresCrewServer} from 'test/crewServer';
+import {
+  startMemoryCrewServer,
+  startPostgresCrewServer,
+  type TestCrewServer,
+} from 'test/crewServer';
+import type {LoopbackServerOptions} from 'test/crewServer/loopbackServer';
 
 import {TestUser, type TestCrew} from './client';
 import {connectSocket, type TestSocket} from './socket';
@@ -11,6 +17,19 @@ export const REPOSITORIES = [
   {name: 'in-memory', startServer: startMemoryCrewServer},
   {name: 'PostgreSQL', startServer: startPostgresCrewServer},
 ];
+
+/** Runs a server for the enclosing `describe`. The returned object is filled in before its first test. */
+export function setUpServer(
+  startServer: typeof startMemoryCrewServer,
+  options?: LoopbackServerOptions,
+): TestCrewServer {
+  const server: Partial<TestCrewServer> = {};
+  beforeAll(async () => {
+    Object.assign(server, await startServer(options));
+  });
+  afterAll(() => server.closeServer?.());
+  return server as TestCrewServer;
+}
 
 type CrewFixture = {
   crew: TestCrew;

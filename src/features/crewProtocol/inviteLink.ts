@@ -14,7 +14,7 @@ const CREW_KEY_END = CREW_ID_END + 64;
 
 // React Native's URL parses neither the host nor the path of a custom scheme.
 const LINK_PATTERN =
-  /(?:(https?:\/\/[^\s/?#]+)\/|rallycall:\/\/)join\b\/?(?:\?[^\s#]*)?(?:(?:#|%23)([\w-]*))?/i;
+  /(?:(https?:\/\/[^\s/?#]+)\/|rallycall:\/\/)join\b\/?(?:\?[^\s#]*)?(?:(?:#|%23)([\w-]*))?/gi;
 /** 80 bytes in base64url. The last character carries 4 bits, so its 2 low bits are zero. */
 const FRAGMENT_PATTERN = /^[\w-]{106}[AEIMQUYcgkosw048]/;
 
@@ -26,25 +26,27 @@ export function formatInviteLink(
   return `${serverUrl}/join#${base64urlnopad.encode(bytes)}`;
 }
 
-/** Finds an invite link anywhere in `text`, which can be a whole pasted message. */
-export function parseInviteLink(text: string): InviteLinkResult {
-  const link = LINK_PATTERN.exec(text);
-  if (!link) {
-    return {status: 'notInvite'};
-  }
-  const [, serverUrl, fragment = ''] = link;
-  const encodedInvite = FRAGMENT_PATTERN.exec(fragment)?.[0];
-  if (!encodedInvite) {
-    return {status: 'damaged'};
-  }
+function decodeInvite(encodedInvite: string): CrewInvite {
   const digits = hex.encode(base64urlnopad.decode(encodedInvite));
   return {
-    status: 'valid',
-    serverUrl: serverUrl?.toLowerCase() ?? null,
-    invite: {
-      crewId: digits.slice(0, CREW_ID_END),
-      crewKey: digits.slice(CREW_ID_END, CREW_KEY_END),
-      inviteToken: digits.slice(CREW_KEY_END),
-    },
+    crewId: digits.slice(0, CREW_ID_END),
+    crewKey: digits.slice(CREW_ID_END, CREW_KEY_END),
+    inviteToken: digits.slice(CREW_KEY_END),
   };
+}
+
+/** Finds the first complete invite link in `text`, which can be a whole pasted message. */
+export function parseInviteLink(text: string): InviteLinkResult {
+  const links = [...text.matchAll(LINK_PATTERN)];
+  for (const [, serverUrl, fragment = ''] of links) {
+    const encodedInvite = FRAGMENT_PATTERN.exec(fragment)?.[0];
+    if (encodedInvite) {
+      return {
+        status: 'valid',
+        serverUrl: serverUrl?.toLowerCase() ?? null,
+        invite: decodeInvite(encodedInvite),
+      };
+    }
+  }
+  return {status: links.length > 0 ? 'damaged' : 'notInvite'};
 }
