@@ -1,0 +1,7 @@
+export {
+  createDisplayScore,
+  type DisplayScore,
+  type DisplayTeam,
+} from './displayScore';
+export * from './frames';
+export * from './pairingCode';
