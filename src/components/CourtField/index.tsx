@@ -36,6 +36,7 @@ export function CourtField({courtId, onChange}: CourtFieldProps): ReactElement {
       <ListRow
         icon={MapPin}
         title={court?.name ?? translate('match.picker.courtTitle')}
+        subtitle={court?.coordinates ? translate('courts.pinned') : undefined}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -22,7 +22,7 @@ const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.05;
 const SINGLE_COURT_ZOOM = 12;
 /** Room for the pins and their names around the framed coordinates, in points. */
-const FRAME_PADDING = {x: 64, y: 52};
+const FRAME_PADDING = {x: 64, y: 72};
 
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;

@@ -2,6 +2,7 @@ import Supercluster from 'supercluster';
 
 import type {Coordinates, CourtSummary} from './court';
 import {
+  frameCoordinates,
   getMapBounds,
   MAX_ZOOM,
   type MapCamera,
@@ -85,4 +86,19 @@ export function createPinIndex(summaries: readonly CourtSummary[]): PinIndex {
       );
     },
   };
+}
+
+/** The camera that frames the courts of a cluster and splits it; null when `pin` cannot split. */
+export function getClusterCamera(
+  {courts, expansionZoom}: MapPin,
+  size: MapSize,
+): MapCamera | null {
+  if (expansionZoom === null) {
+    return null;
+  }
+  const {center, zoom} = frameCoordinates(
+    courts.map(court => court.coordinates),
+    size,
+  );
+  return {center, zoom: Math.max(zoom, expansionZoom)};
 }

@@ -10,3 +10,6 @@ export type LeaderboardKey = (typeof LEADERBOARD_KEYS)[number];
 export type LeaderboardScope = 'global' | 'friends';
 
 export type LeaderboardScores = Record<LeaderboardKey, number>;
+
+/** `signedOut` includes a user who has not opted in. */
+export type LeaderboardStatus = 'notConfigured' | 'signedOut' | 'signedIn';

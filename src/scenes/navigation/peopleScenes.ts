@@ -1,9 +1,19 @@
+import type {BadgeKey} from 'features/badges';
+
 import type {SceneDefinitions} from './sceneDefinitions';
 
 export type PeopleRoutes = {
+  Player: {playerId: string};
+  Badges: undefined;
+  Badge: {badgeKey: BadgeKey};
   CourtsMap: undefined;
+  Court: {courtId: string};
 };
 
 export const peopleScenes: SceneDefinitions<PeopleRoutes> = {
+  Player: {load: () => require('scenes/player')},
+  Badges: {load: () => require('scenes/badges')},
+  Badge: {load: () => require('scenes/badge')},
   CourtsMap: {load: () => require('scenes/courtsMap')},
+  Court: {load: () => require('scenes/court')},
 };
