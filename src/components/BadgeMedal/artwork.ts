@@ -95,7 +95,11 @@ export const BADGE_ARTWORK: Record<BadgeKey, Artwork> = {
   explorer: {
     color: BLUE,
     shape: 'M34 14L28 28L14 34L20 20Z',
-    lines: `${createCircle(24, 24, 21)}M20 20L28 28M24 3V7M24 41V45M3 24H7M41 24H45`,
+    lines: `${createCircle(
+      24,
+      24,
+      21,
+    )}M20 20L28 28M24 3V7M24 41V45M3 24H7M41 24H45`,
   },
   mixer: {
     color: VIOLET,

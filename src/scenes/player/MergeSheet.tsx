@@ -144,7 +144,11 @@ export function MergeSheet({
       <View className="flex-row items-center justify-center gap-4 py-2">
         <Avatar name={player.name} size={56} />
         <Icon icon={ArrowRight} color={colors.textSecondary} size={24} />
-        <Avatar name={target.name} isMe={target.id === MY_PLAYER_ID} size={56} />
+        <Avatar
+          name={target.name}
+          isMe={target.id === MY_PLAYER_ID}
+          size={56}
+        />
       </View>
       {conflict ? (
         <Banner text={formatConflict(conflict, names)} />
