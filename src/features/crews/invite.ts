@@ -1,0 +1,17 @@
+import {parseInviteLink, type CrewInvite} from 'features/crewProtocol';
+
+export type InviteError = 'notInvite' | 'damaged' | 'otherServer';
+
+/** Finds the invite in a link or a pasted message. The app never contacts a server that a link names. */
+export function readInvite(
+  text: string,
+  serverUrl: string | null,
+): {invite: CrewInvite} | {error: InviteError} {
+  const link = parseInviteLink(text);
+  if (link.status !== 'valid') {
+    return {error: link.status};
+  }
+  return link.serverUrl === null || link.serverUrl === serverUrl
+    ? {invite: link.invite}
+    : {error: 'otherServer'};
+}

@@ -1,0 +1,112 @@
+import {buildSharedMatch, buildSharedNight} from 'test/builders/crews';
+
+import {computeLeaderboard, type ResultPost} from './leaderboard';
+
+const MEMBERS = ['ana', 'ben', 'cai', 'dan', 'eva'];
+
+function getPoints(posts: ResultPost[], sinceMs = 0) {
+  return Object.fromEntries(
+    computeLeaderboard(posts, MEMBERS, sinceMs)
+      .filter(row => row.playedCount > 0)
+      .map(row => [row.authorRef, row.points]),
+  );
+}
+
+function buildPost(
+  authorRef: string,
+  options: Parameters<typeof buildSharedMatch>[0],
+) {
+  return {authorRef, result: buildSharedMatch(options)};
+}
+
+test('a win earns 3 points and a loss 1, for linked players only', () => {
+  const post = buildPost('ana', {A: ['ana', null], B: ['ben', 'cai']});
+  expect(getPoints([post])).toEqual({ana: 3, ben: 1, cai: 1});
+});
+
+test('an unfinished match earns nothing', () => {
+  const post = buildPost('ana', {A: ['ana'], B: ['ben'], winner: null});
+  expect(getPoints([post])).toEqual({});
+});
+
+test('a night earns 5, 3, 2 and then 1 point by rank', () => {
+  expect(
+    getPoints([{authorRef: 'ana', result: buildSharedNight(MEMBERS)}]),
+  ).toEqual({ana: 5, ben: 3, cai: 2, dan: 1, eva: 1});
+});
+
+test('a match scored on two phones counts once', () => {
+  expect(
+    getPoints([
+      buildPost('ana', {id: 'a', A: ['ana'], B: ['ben'], endedAt: 60}),
+      buildPost('ben', {
+        id: 'b',
+        A: ['ben'],
+        B: ['ana'],
+        winner: 'B',
+        startedAt: 2,
+        endedAt: 61,
+      }),
+    ]),
+  ).toEqual({ana: 3, ben: 1});
+});
+
+test('matches on two courts at the same time both count', () => {
+  expect(
+    getPoints([
+      buildPost('ana', {id: 'a', A: ['ana'], B: ['ben']}),
+      buildPost('cai', {id: 'b', A: ['cai'], B: ['dan']}),
+    ]),
+  ).toEqual({ana: 3, ben: 1, cai: 3, dan: 1});
+});
+
+test('a match that starts when another ends counts too', () => {
+  const teams = {A: ['ana'], B: [null]};
+  expect(
+    getPoints([
+      buildPost('ana', {...teams, id: 'a', endedAt: 60}),
+      buildPost('ana', {...teams, id: 'b', startedAt: 60, endedAt: 90}),
+    ]),
+  ).toEqual({ana: 6});
+});
+
+test('two results entered for the same instant both count', () => {
+  const options = {A: ['ana'], B: [null], startedAt: 5, endedAt: 5};
+  expect(
+    getPoints([
+      buildPost('ana', {...options, id: 'a'}),
+      buildPost('ana', {...options, id: 'b'}),
+    ]),
+  ).toEqual({ana: 6});
+});
+
+test('sharing a match again replaces its earlier links', () => {
+  expect(
+    getPoints([
+      buildPost('ana', {A: ['ana'], B: ['ben']}),
+      buildPost('ana', {A: ['ana'], B: ['cai']}),
+    ]),
+  ).toEqual({ana: 3, cai: 1});
+});
+
+test('a night shared by two members counts once', () => {
+  const result = buildSharedNight(['ana', 'ben']);
+  expect(
+    getPoints([
+      {authorRef: 'ana', result},
+      {authorRef: 'ben', result},
+    ]),
+  ).toEqual({ana: 5, ben: 3});
+});
+
+test('a result from before the period is left out', () => {
+  const post = buildPost('ana', {A: ['ana'], B: ['ben'], startedAt: 9});
+  expect(getPoints([post], 10)).toEqual({});
+});
+
+test('members level on points and wins share a rank', () => {
+  const post = buildPost('ana', {A: ['ana', 'ben'], B: ['cai', 'former']});
+  expect(computeLeaderboard([post], MEMBERS, 0).map(row => row.rank)).toEqual([
+    1, 1, 3, 4, 4,
+  ]);
+});
