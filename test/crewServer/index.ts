@@ -19,7 +19,7 @@ export function startMemoryCrewServer(
 /** Starts the product's server on a new PostgreSQL database, which `closeServer` drops. */
 export async function startPostgresCrewServer(
   options: LoopbackServerOptions = {},
-): Promise<TestCrewServer> {
+): Promise<TestCrewServer & {databaseUrl: string}> {
   const database = await createTestDatabase();
   await migrateTestDatabase(database);
   const server = await startLoopbackServer(
@@ -28,6 +28,7 @@ export async function startPostgresCrewServer(
   );
   return {
     ...server,
+    databaseUrl: database.url,
     async closeServer() {
       await server.closeServer();
       await database.dropDatabase();

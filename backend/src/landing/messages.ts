@@ -10,7 +10,7 @@ const en = {
   copyFailed: 'Copy the link from the address bar instead.',
   installHeading: 'New to Rallycall?',
   installStep: 'Install the free app on your phone',
-  returnStep: 'Open this link again, or paste it under Crews',
+  returnStep: 'Open your invite link, or paste it under Crews',
   joinStep: 'Add your name and you’re in. No account needed',
   privacy:
     'Posts, photos and names are encrypted on your phone. Anyone with this link can join, so keep it in the crew.',
@@ -33,7 +33,7 @@ const es: typeof en = {
   copyFailed: 'Copia el enlace desde la barra de direcciones.',
   installHeading: '¿Aún no tienes Rallycall?',
   installStep: 'Instala la app gratis en tu móvil',
-  returnStep: 'Vuelve a abrir este enlace o pégalo en Grupos',
+  returnStep: 'Abre tu enlace de invitación o pégalo en Grupos',
   joinStep: 'Pon tu nombre y listo. No necesitas cuenta',
   privacy:
     'Los mensajes, las fotos y los nombres se cifran en tu móvil. Cualquiera con este enlace puede unirse: que no salga del grupo.',
