@@ -29,13 +29,12 @@ export type TeamPanelProps = {
 };
 
 const SetScores = memo(function SetScoresContent({
-  team,
   setScoresText,
   gamesWon,
   isSunlight,
 }: Pick<
   TeamPanelProps,
-  'team' | 'setScoresText' | 'gamesWon' | 'isSunlight'
+  'setScoresText' | 'gamesWon' | 'isSunlight'
 >): ReactElement {
   const tone = isSunlight ? 'inverse' : 'primary';
   return (
@@ -80,7 +79,6 @@ export const TeamPanel = memo(function TeamPanelContent({
       onPress={() => onRally(team)}
       trailing={
         <SetScores
-          team={team}
           setScoresText={setScoresText}
           gamesWon={gamesWon}
           isSunlight={isSunlight}
