@@ -1,3 +1,5 @@
+import {isToday} from 'date-fns/isToday';
+
 import type {
   Crew,
   CrewPost,
@@ -7,6 +9,7 @@ import type {
 } from 'features/crews';
 import {formatSetScores, type Team} from 'features/scoring';
 
+import {formatDay, formatTime} from './format';
 import {translate} from './translate';
 
 export function formatCrewName(crew: Crew): string {
@@ -16,6 +19,12 @@ export function formatCrewName(crew: Crew): string {
 export function formatMemberName(crew: Crew, authorRef: string): string {
   const member = crew.members.find(item => item.authorRef === authorRef);
   return member?.name ?? translate('crews.unnamedMember');
+}
+
+export function formatPostTime(timestampMs: number): string {
+  return isToday(timestampMs)
+    ? formatTime(timestampMs)
+    : formatDay(timestampMs);
 }
 
 function joinNames([first, second]: string[]): string {

@@ -149,14 +149,18 @@ export async function getPlayerLinks(
   return Object.fromEntries(rows.map(row => [row.player_id, row.author_ref]));
 }
 
-export async function savePlayerLinks(
+export async function replacePlayerLinks(
   transaction: Transaction,
   crewId: string,
   links: PlayerLinks,
 ): Promise<void> {
+  await transaction.executeSql(
+    'DELETE FROM crew_player_links WHERE crew_id = ?',
+    [crewId],
+  );
   for (const [playerId, authorRef] of Object.entries(links)) {
     await transaction.executeSql(
-      'INSERT OR REPLACE INTO crew_player_links VALUES (?, ?, ?)',
+      'INSERT INTO crew_player_links VALUES (?, ?, ?)',
       [crewId, playerId, authorRef],
     );
   }

@@ -68,6 +68,8 @@ export type CrewReport = {
   post: PublishedPost;
 };
 
+export type ReportedPost = {post: PublishedPost; reports: CrewReport[]};
+
 const ENDED_STATUSES: Partial<Record<CrewErrorCode, EndedStatus>> = {
   member_removed: 'removed',
   not_member: 'left',
@@ -95,4 +97,16 @@ export function listActiveMembers(crew: CrewDetails): CrewMember[] {
 /** It stays the same when a pending post is published. */
 export function getPostKey({authorRef, clientId}: CrewPost): string {
   return `${authorRef}:${clientId}`;
+}
+
+export function isPublished(post: CrewPost): post is PublishedPost {
+  return post.id !== null;
+}
+
+export function groupReportsByPost(reports: CrewReport[]): ReportedPost[] {
+  const posts = new Map(reports.map(({post}) => [post.id, post]));
+  return [...posts.values()].map(post => ({
+    post,
+    reports: reports.filter(report => report.post.id === post.id),
+  }));
 }

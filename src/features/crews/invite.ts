@@ -1,6 +1,12 @@
-import {parseInviteLink, type CrewInvite} from 'features/crewProtocol';
+import {
+  formatInviteLink,
+  parseInviteLink,
+  type CrewInvite,
+} from 'features/crewProtocol';
 
-export type InviteError = 'notInvite' | 'damaged' | 'otherServer';
+import type {Crew} from './crew';
+
+type InviteError = 'notInvite' | 'damaged' | 'otherServer';
 
 /** Finds the invite in a link or a pasted message. The app never contacts a server that a link names. */
 export function readInvite(
@@ -14,4 +20,13 @@ export function readInvite(
   return link.serverUrl === null || link.serverUrl === serverUrl
     ? {invite: link.invite}
     : {error: 'otherServer'};
+}
+
+export function getInviteLink(
+  {id: crewId, key: crewKey, inviteToken}: Crew,
+  serverUrl: string | null,
+): string | null {
+  return serverUrl && inviteToken
+    ? formatInviteLink(serverUrl, {crewId, crewKey, inviteToken})
+    : null;
 }

@@ -11,7 +11,7 @@ import {nameSchema} from 'features/players';
 import {PHOTO_TYPES} from './photoMetadata';
 
 /** In UTF-16 code units. */
-export const MAX_POST_TEXT_LENGTH = 2000;
+const MAX_POST_TEXT_LENGTH = 2000;
 /** The longer side of a posted photo and of a crew's photo, in pixels. */
 export const MAX_PHOTO_SIZES = {post: 1280, crew: 320};
 
@@ -92,6 +92,7 @@ export type SharedResult = SharedMatch | SharedNight;
 type PhotoDetails = z.infer<typeof photoDetailsSchema>;
 /** A photo without metadata, ready to encrypt. */
 export type PreparedPhoto = PhotoDetails & {base64: string};
+export type PhotoData = Pick<PreparedPhoto, 'mimeType' | 'base64'>;
 export type PostContent = z.infer<typeof postContentSchema>;
 
 /** Unifies line breaks and removes the blank space around and within pasted text. */
@@ -100,4 +101,12 @@ export function normalizePostText(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(/\n\s*\n/g, '\n\n')
     .trim();
+}
+
+export function countExcessCharacters(text: string): number {
+  return Math.max(0, normalizePostText(text).length - MAX_POST_TEXT_LENGTH);
+}
+
+export function formatPhotoUri({mimeType, base64}: PhotoData): string {
+  return `data:${mimeType};base64,${base64}`;
 }

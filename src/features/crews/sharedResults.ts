@@ -2,10 +2,10 @@ import type {EventRecord, Standing} from 'features/events';
 import type {MatchOverview} from 'features/matches';
 import {getNameKey, MY_PLAYER_ID} from 'features/players';
 
-import {listActiveMembers, type Crew} from './crew';
+import {listActiveMembers, type Crew, type CrewMember} from './crew';
 import type {SharedPlayer, SharedResult} from './postContent';
 
-/** A result on this phone, with local player ids. */
+/** A result on this phone, with local player ids. `standings` are not empty. */
 export type ResultSource =
   | {kind: 'match'; match: MatchOverview}
   | {kind: 'event'; event: EventRecord; standings: Standing[]};
@@ -14,6 +14,15 @@ export type ResultSource =
 export type PlayerLinks = Record<string, string | null>;
 
 type FindName = (playerId: string) => string | null;
+
+/** Leaves out players without a finished game. Null when nobody has one. */
+export function createNightSource(
+  event: EventRecord,
+  allStandings: Standing[],
+): ResultSource | null {
+  const standings = allStandings.filter(({playedCount}) => playedCount > 0);
+  return standings.length > 0 ? {kind: 'event', event, standings} : null;
+}
 
 export function listResultPlayerIds(source: ResultSource): string[] {
   return source.kind === 'match'
@@ -64,22 +73,21 @@ export function linkPlayer(
   playerId: string,
   authorRef: string | null,
 ): PlayerLinks {
-  const otherLinks = Object.entries(links).map(([id, linkedRef]) => [
-    id,
-    linkedRef === authorRef ? null : linkedRef,
-  ]);
+  const otherLinks = Object.entries(links).filter(
+    ([, linkedRef]) => linkedRef === null || linkedRef !== authorRef,
+  );
   return {...Object.fromEntries(otherLinks), [playerId]: authorRef};
 }
 
 export function createSharedResult(
   source: ResultSource,
-  crew: Crew,
+  members: CrewMember[],
   links: PlayerLinks,
   findName: FindName,
 ): SharedResult {
   function createPlayer(playerId: string): SharedPlayer {
     const authorRef = links[playerId] ?? null;
-    const member = crew.members.find(item => item.authorRef === authorRef);
+    const member = members.find(item => item.authorRef === authorRef);
     return {name: findName(playerId) ?? member?.name ?? null, authorRef};
   }
 
@@ -89,13 +97,11 @@ export function createSharedResult(
       id: source.event.id,
       name: source.event.name,
       startedAt: source.event.createdAt,
-      standings: source.standings
-        .filter(standing => standing.playedCount > 0)
-        .map(({playerId, rank, points}) => ({
-          ...createPlayer(playerId),
-          rank,
-          points,
-        })),
+      standings: source.standings.map(({playerId, rank, points}) => ({
+        ...createPlayer(playerId),
+        rank,
+        points,
+      })),
     };
   }
   const {id, setup, startedAt, endedAt, winner, sets} = source.match;

@@ -66,12 +66,14 @@ export const crews = {
     hint: 'Anyone in the crew can send you the link. With a QR code, just point your phone’s camera at it.',
     invited: 'You’re invited',
     confirm: 'Join crew',
-    alreadyMember: 'You’re already in this crew.',
+    alreadyMember: 'You’re already in',
     open: 'Open crew',
     errors: {
       notInvite: 'There’s no Rallycall invite link in that text.',
       damaged:
         'This link is cut off or damaged. Copy all of it, or ask for it again.',
+      keychain:
+        'Rallycall can’t open your phone’s keychain. Unlock the phone and try again.',
       otherServer:
         'This invite is for a different Rallycall server than the one this app uses.',
     },
@@ -97,7 +99,6 @@ export const crews = {
     members: 'Members',
   },
   feed: {
-    now: 'now',
     pending: 'Pending',
     pendingReason: 'Pending · %{reason}',
     reported: 'Reported',
@@ -114,7 +115,7 @@ export const crews = {
     send: 'Send',
     attach: 'Add to the feed',
     match: 'Share a match',
-    night: 'Share a night',
+    event: 'Share a night',
     tooLong: {
       one: '1 character too long. Shorten it, or send it in parts.',
       other: '%{count} characters too long. Shorten it, or send it in parts.',
@@ -171,6 +172,7 @@ export const crews = {
   },
   leaderboard: {
     period: {label: 'Period', recent: 'Last 30 days', all: 'All time'},
+    leader: 'Top of the table',
     standings: 'Standings',
     played: 'Played',
     won: 'Won',
@@ -192,8 +194,6 @@ export const crews = {
     joined: 'Joined %{day}',
     blocked: 'Blocked',
     unblock: 'Unblock',
-    manage: 'Crew',
-    rename: 'Change my name in this crew',
     transfer: 'Make owner',
     transferTitle: 'Make %{name} the owner?',
     transferMessage:
@@ -226,27 +226,30 @@ export const crews = {
     nobody: 'Not in this crew',
     caption: 'Caption',
     captionPlaceholder: 'Add a few words (optional)',
-    post: 'Post to %{crew}',
+    post: 'Post',
     noCrewTitle: 'No crew to post to yet',
     noCrewMessage:
       'Start a crew or join one, and this result will be ready to post.',
     missingTitle: 'Nothing to post',
     missingMessage: 'This result was deleted, or has no finished game.',
-    noMatches: 'No matches yet',
-    noMatchesMessage: 'Score a match and you can share it here.',
-    noNights: 'No finished nights yet',
-    noNightsMessage:
-      'Finish an Americano or a Mexicano and you can share it here.',
+    empty: {
+      match: {
+        title: 'No matches yet',
+        message: 'Score a match and you can share it here.',
+      },
+      event: {
+        title: 'No finished nights yet',
+        message: 'Finish an Americano or a Mexicano and you can share it here.',
+      },
+    },
   },
   settings: {
-    title: 'Crews',
     notifications: 'New crew posts',
     notificationsHint:
       'Notifies you while Rallycall is running. Nothing arrives once it’s closed.',
     notificationsDenied: 'Notifications are off for Rallycall.',
     noBlocks: 'No blocked people',
     noBlocksHint: 'You can block someone from the menu on their post.',
-    unblock: 'Unblock %{name}',
     hidden: {one: '1 hidden post', other: '%{count} hidden posts'},
     showHidden: 'Show',
   },

@@ -67,12 +67,14 @@ export const crews: typeof english = {
     hint: 'Cualquier miembro puede enviarte el enlace. Si tienes un código QR, enfócalo con la cámara del móvil.',
     invited: 'Te han invitado',
     confirm: 'Unirme al grupo',
-    alreadyMember: 'Ya estás en este grupo.',
+    alreadyMember: 'Ya estás dentro',
     open: 'Abrir grupo',
     errors: {
       notInvite: 'En ese texto no hay ninguna invitación de Rallycall.',
       damaged:
         'El enlace está cortado o dañado. Cópialo entero o pídelo otra vez.',
+      keychain:
+        'Rallycall no puede abrir el llavero del móvil. Desbloquéalo e inténtalo de nuevo.',
       otherServer:
         'Esta invitación es de un servidor de Rallycall distinto del que usa esta app.',
     },
@@ -99,7 +101,6 @@ export const crews: typeof english = {
     members: 'Miembros',
   },
   feed: {
-    now: 'ahora',
     pending: 'Pendiente',
     pendingReason: 'Pendiente · %{reason}',
     reported: 'Denunciado',
@@ -116,7 +117,7 @@ export const crews: typeof english = {
     send: 'Enviar',
     attach: 'Añadir al muro',
     match: 'Compartir un partido',
-    night: 'Compartir un torneo',
+    event: 'Compartir un torneo',
     tooLong: {
       one: 'Sobra 1 carácter. Acórtalo o envíalo por partes.',
       other: 'Sobran %{count} caracteres. Acórtalo o envíalo por partes.',
@@ -179,6 +180,7 @@ export const crews: typeof english = {
   },
   leaderboard: {
     period: {label: 'Periodo', recent: 'Últimos 30 días', all: 'Siempre'},
+    leader: 'Líder',
     standings: 'Ranking',
     played: 'PJ',
     won: 'PG',
@@ -200,8 +202,6 @@ export const crews: typeof english = {
     joined: 'Se unió: %{day}',
     blocked: 'Bloqueado',
     unblock: 'Desbloquear',
-    manage: 'Grupo',
-    rename: 'Cambiar mi nombre en este grupo',
     transfer: 'Hacer admin',
     transferTitle: '¿Hacer admin a %{name}?',
     transferMessage:
@@ -234,28 +234,32 @@ export const crews: typeof english = {
     nobody: 'No está en este grupo',
     caption: 'Comentario',
     captionPlaceholder: 'Añade unas palabras (opcional)',
-    post: 'Publicar en %{crew}',
+    post: 'Publicar',
     noCrewTitle: 'Aún no tienes grupo',
     noCrewMessage:
       'Crea un grupo o únete a uno y podrás publicar este resultado.',
     missingTitle: 'Nada que publicar',
     missingMessage:
       'Este resultado se ha eliminado o no tiene ningún partido terminado.',
-    noMatches: 'Aún no hay partidos',
-    noMatchesMessage: 'Anota un partido y podrás compartirlo aquí.',
-    noNights: 'Aún no hay torneos terminados',
-    noNightsMessage:
-      'Termina un americano o un mexicano y podrás compartirlo aquí.',
+    empty: {
+      match: {
+        title: 'Aún no hay partidos',
+        message: 'Anota un partido y podrás compartirlo aquí.',
+      },
+      event: {
+        title: 'Aún no hay torneos terminados',
+        message:
+          'Termina un americano o un mexicano y podrás compartirlo aquí.',
+      },
+    },
   },
   settings: {
-    title: 'Grupos',
     notifications: 'Mensajes nuevos del grupo',
     notificationsHint:
       'Te avisa mientras Rallycall está en marcha. Con la app cerrada no llega nada.',
     notificationsDenied: 'Las notificaciones de Rallycall están desactivadas.',
     noBlocks: 'No has bloqueado a nadie',
     noBlocksHint: 'Puedes bloquear a alguien desde el menú de su mensaje.',
-    unblock: 'Desbloquear a %{name}',
     hidden: {one: '1 mensaje oculto', other: '%{count} mensajes ocultos'},
     showHidden: 'Mostrar',
   },

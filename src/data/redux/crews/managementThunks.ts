@@ -1,14 +1,13 @@
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppThunk} from 'data/redux/types';
 import type {ServerCrew} from 'features/crewProtocol';
-import type {Crew, CrewReport, PreparedPhoto} from 'features/crews';
+import type {Crew, CrewReport, PhotoData} from 'features/crews';
 import {deleteMedia, saveMedia} from 'repositories/crewPosts';
 import {getCrew} from 'repositories/crews';
 
 import {createProtocolId, getCrewClient, type CrewClient} from './crewClient';
+import {loadCrewPhoto} from './photoThunks';
 import {refreshReports} from './refreshCrews';
-
-export type ProfilePhoto = Pick<PreparedPhoto, 'mimeType' | 'base64'>;
 
 function changeCrew(
   crew: Crew,
@@ -27,20 +26,27 @@ function changeCrew(
 /** A photo is bound to the author of the profile, so an unchanged one is uploaded again. */
 export function updateCrewProfile(
   crewId: string,
-  {name, photo}: {name: string; photo: ProfilePhoto | null},
+  profile: {name: string; photo: PhotoData | null | 'unchanged'},
 ): AppThunk {
   return async (dispatch, _getState, {database}) => {
     const crew = await getCrew(database, crewId);
     if (!crew) {
       throw new Error(`No crew with crewId ${crewId}`);
     }
+    const photo =
+      profile.photo === 'unchanged'
+        ? crew.photo && {
+            mimeType: crew.photo.mimeType,
+            base64: await dispatch(loadCrewPhoto(crew.photo)),
+          }
+        : profile.photo;
     const mediaId = createProtocolId();
     await dispatch(
       changeCrew(crew, async ({api, encryptValue, uploadPhoto}) => {
         const photoType = photo && photo.mimeType;
         const snapshot = await api.updateCrew({
           photoRef: photo && (await uploadPhoto(mediaId, photo.base64)),
-          profile: encryptValue('crew', {name, photoType}),
+          profile: encryptValue('crew', {name: profile.name, photoType}),
         });
         if (photo) {
           await saveMedia(database, crewId, mediaId, photo.base64);

@@ -1,3 +1,4 @@
+import {showNotice} from 'data/redux/notice/slice';
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppContext, AppThunk} from 'data/redux/types';
 import {
@@ -9,11 +10,12 @@ import {
 import {
   decryptEnvelope,
   findEndedStatus,
-  hasCrewEnded,
   isCrewOwner,
   type Crew,
   type CrewKey,
+  type PhotoData,
 } from 'features/crews';
+import {translate} from 'i18n';
 import {addIdentities, listIdentities} from 'repositories/crewIdentities';
 import {deleteCrewRows, getCrew, insertCrew} from 'repositories/crews';
 import {markRecordChanged, markRecordDeleted} from 'repositories/revisions';
@@ -25,9 +27,14 @@ import {
   getCrewClient,
   type CrewClient,
 } from './crewClient';
+import {updateCrewProfile} from './managementThunks';
 import {flushOutbox} from './slice';
 
-export type CrewPreview = {name: string; memberCount: number};
+export type CrewPreview = {
+  name: string;
+  memberCount: number;
+  isMember: boolean;
+};
 
 /** The identity already used in this crew, else the first. One is created only if the keychain has none. */
 async function getOrCreateIdentity(
@@ -78,15 +85,27 @@ export function createCrewKey(): CrewKey {
 
 export function createCrew(
   crew: CrewKey,
-  {name, memberName}: {name: string; memberName: string},
+  form: {name: string; memberName: string; photo: PhotoData | null},
 ): AppThunk {
-  return enterCrew(crew, ({api, encryptValue, createInvite}) =>
-    api.createCrew({
-      profile: encryptValue('crew', {name, photoType: null}),
-      memberProfile: encryptValue('member', {name: memberName}),
-      invite: createInvite(),
-    }),
-  );
+  const {name, memberName, photo} = form;
+  return async dispatch => {
+    await dispatch(
+      enterCrew(crew, ({api, encryptValue, createInvite}) =>
+        api.createCrew({
+          profile: encryptValue('crew', {name, photoType: null}),
+          memberProfile: encryptValue('member', {name: memberName}),
+          invite: createInvite(),
+        }),
+      ),
+    );
+    // Only a member can upload, so the photo follows the creation.
+    if (photo) {
+      await dispatch(updateCrewProfile(crew.id, {name, photo})).catch(() => {
+        const text = translate('crews.form.photoNotSaved');
+        dispatch(showNotice({text, tone: 'error'}));
+      });
+    }
+  };
 }
 
 /** Resolves with null when the invite's key does not decrypt the crew. */
@@ -98,7 +117,10 @@ export function previewInvite(
     const {api} = await createEntryClient(context, crew);
     const {profile, memberCount} = await api.previewInvite(invite.inviteToken);
     const name = decryptEnvelope(crew, 'crew', profile)?.name;
-    return name ? {name, memberCount} : null;
+    const stored = await getCrew(context.database, crew.id);
+    return name
+      ? {name, memberCount, isMember: stored?.status === 'active'}
+      : null;
   };
 }
 
@@ -118,7 +140,7 @@ export function joinCrew(
 export function exitCrew(crew: Crew): AppThunk {
   return async (dispatch, _getState, context) => {
     try {
-      if (!hasCrewEnded(crew)) {
+      if (crew.status === 'active') {
         const {api} = await getCrewClient(context, crew);
         await (isCrewOwner(crew) ? api.deleteCrew() : api.leaveCrew());
       }

@@ -1,3 +1,4 @@
+import {showNotice} from 'data/redux/notice/slice';
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppContext, AppThunk} from 'data/redux/types';
 import {
@@ -12,6 +13,7 @@ import {
   type ReportReason,
   type SharedResult,
 } from 'features/crews';
+import {translate} from 'i18n';
 import {
   deleteBlock,
   insertBlock,
@@ -28,10 +30,10 @@ import {
   saveMedia,
 } from 'repositories/crewPosts';
 import {saveCrewsMuted} from 'repositories/crewPreferences';
-import {savePlayerLinks} from 'repositories/crews';
+import {replacePlayerLinks} from 'repositories/crews';
 
 import {createProtocolId} from './crewClient';
-import {flushOutbox} from './slice';
+import {changeDraft, flushOutbox, selectDraft} from './slice';
 
 function changePosts(write: (context: AppContext) => Promise<void>): AppThunk {
   return async (dispatch, _getState, context) => {
@@ -85,6 +87,26 @@ export function postMessage(
   });
 }
 
+/** Empties the composer at once, so a second tap sends nothing. A failed write puts the draft back. */
+export function sendDraft(crewId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const {text, photo} = selectDraft(getState(), crewId);
+    if (!photo && normalizePostText(text) === '') {
+      return;
+    }
+    dispatch(changeDraft({crewId, text: '', photo: null}));
+    try {
+      await dispatch(postMessage(crewId, text, photo));
+    } catch {
+      const typedSince = selectDraft(getState(), crewId).text;
+      dispatch(changeDraft({crewId, text: text + typedSince, photo}));
+      dispatch(
+        showNotice({text: translate('common.saveFailed'), tone: 'error'}),
+      );
+    }
+  };
+}
+
 /** `chosenLinks` are remembered for the next result shared with this crew. */
 export function postResult(
   crewId: string,
@@ -95,7 +117,7 @@ export function postResult(
   return changeOutbox(async context => {
     const request = createPostRequest({kind: 'result', text, result});
     await context.database.runTransaction(transaction =>
-      savePlayerLinks(transaction, crewId, chosenLinks),
+      replacePlayerLinks(transaction, crewId, chosenLinks),
     );
     await enqueueRequest(context, crewId, request);
   });

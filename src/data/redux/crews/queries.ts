@@ -6,15 +6,16 @@ import {
   computeLeaderboard,
   getPendingPost,
   getPostKey,
+  groupReportsByPost,
   isCrewOwner,
   listActiveMembers,
   RECENT_PERIOD_DAYS,
   type Crew,
   type CrewPost,
-  type CrewReport,
   type LeaderboardPeriod,
   type LeaderboardRow,
   type PublishedPost,
+  type ReportedPost,
 } from 'features/crews';
 import {
   countHiddenPosts,
@@ -44,7 +45,7 @@ export type CrewSummary = {
 /** `posts` are newest first. `nextBeforeId` is null on the last page. */
 type FeedPage = {posts: CrewPost[]; nextBeforeId: number | null};
 
-type CrewSettings = {
+export type CrewSettings = {
   blocks: Block[];
   hiddenCount: number;
   isMuted: boolean;
@@ -64,7 +65,7 @@ async function listCrewSummaries({
       crew,
       lastPost,
       unreadCount: await countUnreadPosts(database, crew.id),
-      reportCount: new Set(reports.map(report => report.post.id)).size,
+      reportCount: groupReportsByPost(reports).length,
     });
   }
   const getActiveAt = ({crew, lastPost}: CrewSummary): number =>
@@ -130,7 +131,7 @@ export const {
   useListCrewsQuery,
   useListFeedInfiniteQuery,
   useGetCrewLeaderboardQuery,
-  useListCrewReportsQuery,
+  useListReportedPostsQuery,
   useGetCrewSettingsQuery,
 } = recordsApi.injectEndpoints({
   endpoints: build => ({
@@ -156,9 +157,9 @@ export const {
       queryFn: createQueryFn(getLeaderboard),
       providesTags: ['crews', 'posts'],
     }),
-    listCrewReports: build.query<CrewReport[], string>({
-      queryFn: createQueryFn(({database}, crewId) =>
-        listReports(database, crewId),
+    listReportedPosts: build.query<ReportedPost[], string>({
+      queryFn: createQueryFn(async ({database}, crewId) =>
+        groupReportsByPost(await listReports(database, crewId)),
       ),
       providesTags: ['posts'],
     }),

@@ -9,6 +9,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 
+import {invalidateRecords} from 'data/redux/recordsApi';
 import {matchRecordChange} from 'data/redux/sagaHelpers';
 import type {SagaContext} from 'data/redux/types';
 import {hasCrewEnded} from 'features/crews';
@@ -65,6 +66,8 @@ export function* runCrewsSaga(context: SagaContext): SagaGenerator<void> {
       // A suspended app's socket can be dead without having closed.
       if (isForeground) {
         dispatch(reconnectCrews());
+        // The notification permission can change in the system settings.
+        dispatch(invalidateRecords(['posts']));
       }
     }),
   ];

@@ -1,6 +1,10 @@
 import {createQueryFn, recordsApi} from 'data/redux/recordsApi';
 import type {AppContext} from 'data/redux/types';
-import type {PlayerLinks, ResultSource} from 'features/crews';
+import {
+  createNightSource,
+  type PlayerLinks,
+  type ResultSource,
+} from 'features/crews';
 import {computeStandings} from 'features/events';
 import {getMatchOverview} from 'features/matches';
 import {getPlayerLinks} from 'repositories/crews';
@@ -20,13 +24,7 @@ async function getResultSource(
     return match && {kind: 'match', match: getMatchOverview(match)};
   }
   const state = await getEvent(database, resultId.eventId);
-  return (
-    state && {
-      kind: 'event',
-      event: state.event,
-      standings: computeStandings(state),
-    }
-  );
+  return state && createNightSource(state.event, computeStandings(state));
 }
 
 async function listRecentResults(
@@ -36,10 +34,9 @@ async function listRecentResults(
   const limit = RECENT_RESULT_COUNT;
   return kind === 'match'
     ? (await listEndedMatches(database, {limit})).map(match => ({kind, match}))
-    : (await listFinishedEvents(database, {limit})).map(night => ({
-        kind,
-        ...night,
-      }));
+    : (await listFinishedEvents(database, {limit})).flatMap(
+        ({event, standings}) => createNightSource(event, standings) ?? [],
+      );
 }
 
 export const {

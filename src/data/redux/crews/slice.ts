@@ -1,21 +1,26 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {RootState} from 'data/redux/types';
+import type {PreparedPhoto} from 'features/crews';
 
-export type ConnectionStatus =
+type ConnectionStatus =
   | 'idle'
   | 'connecting'
   | 'connected'
   | 'offline'
   | 'unreachable';
 
+type Draft = {text: string; photo: PreparedPhoto | null};
+
+const EMPTY_DRAFT: Draft = {text: '', photo: null};
+
 type CrewsState = {
   connection: ConnectionStatus;
   isForeground: boolean;
   /** The crew whose feed is the focused scene. */
   openCrewId: string | null;
-  /** The unsent text of each crew's composer, by crew id. */
-  drafts: Record<string, string>;
+  /** The unsent content of each crew's composer, by crew id. */
+  drafts: Record<string, Draft>;
 };
 
 const initialState: CrewsState = {
@@ -38,13 +43,21 @@ export const crewsSlice = createSlice({
     setOpenCrew(state, {payload}: PayloadAction<string | null>) {
       state.openCrewId = payload;
     },
-    setDraft(state, {payload}: PayloadAction<{crewId: string; text: string}>) {
-      state.drafts[payload.crewId] = payload.text;
+    changeDraft(
+      state,
+      {payload}: PayloadAction<Partial<Draft> & {crewId: string}>,
+    ) {
+      const {crewId, ...changes} = payload;
+      state.drafts[crewId] = {
+        ...EMPTY_DRAFT,
+        ...state.drafts[crewId],
+        ...changes,
+      };
     },
   },
 });
 
-export const {setConnection, setForeground, setOpenCrew, setDraft} =
+export const {setConnection, setForeground, setOpenCrew, changeDraft} =
   crewsSlice.actions;
 
 /** Makes the outbox send now, without waiting for its backoff. */
@@ -59,4 +72,8 @@ export function selectVisibleCrewId({crews}: RootState): string | null {
 
 export function selectConnection({crews}: RootState): ConnectionStatus {
   return crews.connection;
+}
+
+export function selectDraft({crews}: RootState, crewId: string): Draft {
+  return crews.drafts[crewId] ?? EMPTY_DRAFT;
 }
