@@ -9,7 +9,7 @@ import {Client} from 'pg';
 /** The defaults of Linux packages, then those of Homebrew and Postgres.app. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-export type TestDatabase = {url: string; dropDatabase(): Promise<void>};
+type TestDatabase = {url: string; dropDatabase(): Promise<void>};
 
 function getAdminUrl(): string {
   if (process.env.DATABASE_URL) {

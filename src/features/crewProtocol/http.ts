@@ -14,7 +14,7 @@ import {
 } from './records';
 import {feedChangeSchema} from './socket';
 
-export const newInviteSchema = z.object({
+const newInviteSchema = z.object({
   token: secretSchema,
   encryptedToken: encryptedValueSchema,
 });

@@ -3,7 +3,7 @@ import {base64urlnopad, hex} from '@scure/base';
 /** All three values are lowercase hex. */
 export type CrewInvite = {crewId: string; inviteToken: string; crewKey: string};
 
-export type InviteLinkResult =
+type InviteLinkResult =
   /** `serverUrl` is null for a `rallycall://` link, which names no server. */
   | {status: 'valid'; invite: CrewInvite; serverUrl: string | null}
   | {status: 'damaged'}
