@@ -5,7 +5,7 @@ export const watch: typeof english = {
   banner: {
     waiting: 'Abre Rallycall en el reloj para empezar.',
     scoring: 'Anotando en el reloj',
-    disconnected: 'Reloj desconectado – último marcador',
+    disconnected: 'Sin reloj – último marcador',
     incompatible: 'Actualiza Rallycall en el móvil y en el reloj.',
     takeOver: 'Anotar aquí',
   },

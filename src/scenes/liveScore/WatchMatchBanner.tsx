@@ -1,9 +1,8 @@
+import {clsx} from 'clsx';
 import Watch from 'lucide-react-native/icons/watch';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
-import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -13,28 +12,45 @@ import {colors} from 'theme/tokens';
 
 import {useWatchMatchViewModel} from './useWatchMatchViewModel';
 
+/** Larger text would leave no room for the score. */
+const MAX_FONT_SCALE = 1.3;
+
 /** The state of the link during a match that the watch scores, and the takeover. */
 export function WatchMatchBanner({match}: {match: Match}): ReactElement {
   const viewModel = useWatchMatchViewModel(match.id);
   const {linkState} = viewModel;
-  const text = translate(`watch.banner.${linkState}`);
-  const action = {
-    label: translate('watch.banner.takeOver'),
-    onPress: () => viewModel.setIsConfirming(true),
-  };
+  const isConnected = linkState === 'scoring';
   return (
-    <View className="pb-2">
-      {linkState === 'scoring' ? (
-        <View className="flex-row items-center gap-2 rounded-md bg-card pl-3">
-          <Icon icon={Watch} color={colors.teamA} size={17} />
-          <Text variant="captionStrong" className="flex-1 py-2">
-            {text}
-          </Text>
-          <Button {...action} variant="plain" size="small" />
-        </View>
-      ) : (
-        <Banner icon={Watch} text={text} action={action} />
-      )}
+    <View
+      className={clsx(
+        'mb-2 flex-row items-center gap-2 rounded-md pl-3',
+        isConnected ? 'bg-card' : 'bg-highlightSurface',
+      )}>
+      <Icon
+        icon={Watch}
+        color={isConnected ? colors.teamA : colors.highlight}
+        size={17}
+      />
+      <Text
+        role="alert"
+        variant="captionStrong"
+        tone={isConnected ? 'primary' : 'highlight'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={2}
+        className="flex-1 py-1">
+        {translate(`watch.banner.${linkState}`)}
+      </Text>
+      <Pressable
+        role="button"
+        onPress={() => viewModel.setIsConfirming(true)}
+        className="min-h-11 max-w-[36%] justify-center px-3 active:opacity-60">
+        <Text
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="text-right">
+          {translate('watch.banner.takeOver')}
+        </Text>
+      </Pressable>
       {viewModel.isConfirming && (
         <ConfirmSheet
           title={translate('watch.takeOver.title')}

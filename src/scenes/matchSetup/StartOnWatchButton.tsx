@@ -28,7 +28,7 @@ export function StartOnWatchButton(): ReactElement | null {
       variant="secondary"
       isBusy={isRunning}
       onPress={() => runCommand(startOnWatch)}
-      className="max-w-[55%]"
+      className="max-w-[48%]"
     />
   ) : null;
 }

@@ -5,7 +5,7 @@ import {useWear} from '../useWear';
 
 /** As fractions of the screen. On a round one, the first and last rows can scroll clear of the curve. */
 const PADDING_RATIOS = {
-  round: {top: 0.11, bottom: 0.2, sides: 0.09},
+  round: {top: 0.1, bottom: 0.13, sides: 0.09},
   square: {top: 0.05, bottom: 0.06, sides: 0.05},
 };
 

@@ -73,7 +73,7 @@ export function ScoreBand({viewModel}: ScoreBandProps): ReactElement {
             aria-label={translate('wear.heartRate', {bpm})}
             style={styles.heartRate}>
             <HeartIcon />
-            <Label allowFontScaling={false} size={13} weight="extrabold">
+            <Label allowFontScaling={false} size={12} weight="extrabold">
               {bpm}
             </Label>
           </View>
@@ -85,7 +85,7 @@ export function ScoreBand({viewModel}: ScoreBandProps): ReactElement {
 
 const styles = StyleSheet.create({
   band: {flexDirection: 'row', height: 44},
-  side: {width: 46, alignItems: 'center', justifyContent: 'center'},
+  side: {width: 48, alignItems: 'center', justifyContent: 'center'},
   center: {flex: 1, justifyContent: 'center'},
   call: {lineHeight: 24},
   dimmed: {opacity: 0.4},

@@ -64,12 +64,17 @@ export function StartScene(): ReactElement {
         variant="primary"
         onPress={controller.startMatch}
       />
-      <Chip
-        label={translate('wear.options.title')}
-        onPress={() => setIsEditing(true)}
-      />
+      <View style={styles.options}>
+        <Chip
+          label={translate('wear.options.title')}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({heading: {alignSelf: 'stretch'}});
+const styles = StyleSheet.create({
+  heading: {alignSelf: 'stretch'},
+  options: {width: '64%'},
+});

@@ -33,7 +33,7 @@ export function SummaryScene({match}: {match: Match}): ReactElement {
           </Label>
         </View>
         <Label
-          size={scoreText.length > MAX_LARGE_SCORE_LENGTH ? 18 : 28}
+          size={scoreText.length > MAX_LARGE_SCORE_LENGTH ? 17 : 27}
           weight="black">
           {scoreText}
         </Label>

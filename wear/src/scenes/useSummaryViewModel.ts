@@ -31,7 +31,7 @@ export function useSummaryViewModel(match: Match): SummaryViewModel {
   ] as const;
   return {
     outcome: getMatchOutcome(winner),
-    scoreText: formatSetScores(sets),
+    scoreText: sets.map(set => formatSetScores([set])).join('  '),
     figures: values.flatMap(([unit, value]) =>
       value === null
         ? []
