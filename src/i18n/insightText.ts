@@ -3,9 +3,11 @@ import {
   isSuperTiebreakEntry,
   type RallyRecord,
   type Tally,
+  type TrendMetric,
 } from 'features/insights';
 import {
   formatMatchScore,
+  formatSetScores,
   getScoreboard,
   sumScore,
   type MatchRules,
@@ -26,12 +28,16 @@ export function formatSetName(rules: MatchRules, setIndex: number): string {
 /** Team A first: "6-4 3-2 · 30-15" or "7-5". */
 export function formatRunningScore(state: MatchState): string {
   const {points, isSuperTiebreak} = getScoreboard(state);
-  const hasGamePoints =
-    state.sport === 'padel' && !isSuperTiebreak && sumScore(state.points) > 0;
-  return joinDetails(
-    formatMatchScore(state),
-    hasGamePoints && `${points.A}-${points.B}`,
-  );
+  if (
+    state.sport !== 'padel' ||
+    isSuperTiebreak ||
+    sumScore(state.points) === 0
+  ) {
+    return formatMatchScore(state);
+  }
+  // The current set is listed even at 0-0, so that the points do not read as part of the last set.
+  const sets = formatSetScores([...state.completedSets, {score: state.games}]);
+  return joinDetails(sets, `${points.A}-${points.B}`);
 }
 
 /** "We won it · Break point" */
@@ -68,4 +74,15 @@ export function formatTally({wonCount, totalCount}: Tally): string {
 /** "4 Jan" */
 export function formatShortDate(timestampMs: number): string {
   return formatDate(timestampMs, {day: 'numeric', month: 'short'});
+}
+
+export function formatMetricName(sport: Sport, metric: TrendMetric): string {
+  if (metric === 'matches') {
+    return translate('progress.trend.winRate');
+  }
+  return translate(
+    metric === 'points'
+      ? `insights.pointsWon.${sport}`
+      : `insights.statistics.${metric}`,
+  );
 }

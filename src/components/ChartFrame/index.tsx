@@ -32,7 +32,7 @@ export function ChartFrame({
       role="img"
       aria-label={label}
       onLayout={onLayout}
-      onStartShouldSetResponder={() => onTouch !== undefined && width > 0}
+      onStartShouldSetResponder={() => onTouch !== undefined}
       onResponderGrant={reportTouch}
       onResponderMove={reportTouch}
       style={{height}}>

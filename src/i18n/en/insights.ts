@@ -51,7 +51,7 @@ export const insights = {
     title: 'Stats',
     serve: 'Won on serve',
     return: 'Won on return',
-    serviceGames: 'Serves held',
+    serviceGames: 'Service games',
     breakPoints: 'Break points',
     decidingPoints: 'Deciding points',
     tiebreakPoints: 'Tie-break points',
@@ -122,6 +122,7 @@ export const insights = {
     action: 'Go back',
   },
   addResult: {
+    saved: 'Result saved',
     checkScore: 'Check the final score.',
     save: 'Save result',
     score: 'Final score',

@@ -16,16 +16,11 @@ export const progress = {
   },
   trend: {
     heading: '%{metric} · %{weeks} weeks',
-    name: {
-      matches: 'Win rate',
-      points: 'Points won',
-      serve: 'Won on serve',
-      return: 'Won on return',
-    },
+    winRate: 'Win rate',
     metricLabel: 'Statistic',
     metric: {
       matches: 'Wins',
-      points: 'Points',
+      points: 'Overall',
       serve: 'Serve',
       return: 'Return',
     },
@@ -46,8 +41,8 @@ export const progress = {
     },
     longestStreak: 'Longest streak',
     longestMatch: 'Longest match',
-    bestPointWinRate: 'Best share of points',
-    comebacks: 'Comeback wins',
+    bestPointWinRate: 'Best share of rallies',
+    comebacks: 'Comebacks',
   },
   week: {
     previous: 'Previous week',

@@ -1,7 +1,7 @@
 import type {insights as english} from 'i18n/en/insights';
 
 export const insights: typeof english = {
-  title: 'Resumen del partido',
+  title: 'Resumen',
   headline: {
     won: 'Victoria',
     comeback: 'Remontada',
@@ -53,7 +53,7 @@ export const insights: typeof english = {
     title: 'Estadísticas',
     serve: 'Ganados al saque',
     return: 'Ganados al resto',
-    serviceGames: 'Saques mantenidos',
+    serviceGames: 'Juegos al saque',
     breakPoints: 'Bolas de break',
     decidingPoints: 'Puntos decisivos',
     tiebreakPoints: 'Puntos de tie-break',
@@ -124,6 +124,7 @@ export const insights: typeof english = {
     action: 'Volver',
   },
   addResult: {
+    saved: 'Resultado guardado',
     checkScore: 'Revisa el resultado final.',
     save: 'Guardar resultado',
     score: 'Resultado final',

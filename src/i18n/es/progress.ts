@@ -18,16 +18,11 @@ export const progress: typeof english = {
   },
   trend: {
     heading: '%{metric} · %{weeks} semanas',
-    name: {
-      matches: 'Victorias',
-      points: 'Puntos ganados',
-      serve: 'Ganados al saque',
-      return: 'Ganados al resto',
-    },
+    winRate: 'Victorias',
     metricLabel: 'Estadística',
     metric: {
       matches: 'Victorias',
-      points: 'Puntos',
+      points: 'Total',
       serve: 'Saque',
       return: 'Resto',
     },
@@ -55,7 +50,7 @@ export const progress: typeof english = {
     previous: 'Semana anterior',
     next: 'Semana siguiente',
     range: '%{start} – %{end}',
-    record: 'Ganados: %{won}, perdidos: %{lost}',
+    record: 'Balance %{won}–%{lost}',
     onCourt: '%{duration} en pista',
     was: 'antes %{percent}',
     weekBefore: 'La semana anterior',

@@ -111,6 +111,8 @@ export function useAddResultViewModel(): AddResultViewModel {
       }
       runCommand(async () => {
         const matchId = await dispatch(addResult({draft, dayMs, ...parsed}));
+        const text = translate('insights.addResult.saved');
+        dispatch(showNotice({text, tone: 'success'}));
         navigation.replace('MatchSummary', {matchId});
       });
     },

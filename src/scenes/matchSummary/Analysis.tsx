@@ -95,9 +95,6 @@ export function Analysis({
           <>
             {health && <HeartRateCard rallies={rallies} health={health} />}
             <WorkoutTiles health={health} shots={shots} />
-            <Text variant="caption" tone="secondary" className="text-center">
-              {translate('common.estimates')}
-            </Text>
           </>
         }
       />

@@ -12,6 +12,7 @@ import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
 import {WorkoutBanner} from 'components/WorkoutBanner';
 import {translate} from 'i18n';
 
@@ -56,6 +57,9 @@ function SummaryContent({
         )}
         <WorkoutBanner matchId={summary.match.id} />
       </Analysis>
+      <Text variant="caption" tone="secondary" className="mt-1 text-center">
+        {translate('common.estimates')}
+      </Text>
       <Button
         label={translate('history.delete.confirm')}
         variant="danger"

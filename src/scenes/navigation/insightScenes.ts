@@ -9,7 +9,11 @@ export type InsightRoutes = {
 };
 
 export const insightScenes: SceneDefinitions<InsightRoutes> = {
-  MatchSummary: {load: () => require('scenes/matchSummary')},
+  // On iOS 26 a drag along a chart would otherwise navigate back.
+  MatchSummary: {
+    load: () => require('scenes/matchSummary'),
+    options: {fullScreenGestureEnabled: false},
+  },
   AddResult: {load: () => require('scenes/addResult')},
   Drill: {load: () => require('scenes/drill')},
 };

@@ -12,25 +12,27 @@ import {
   type TrendMetric,
   type TrendWeek,
 } from 'features/insights';
+import type {Sport} from 'features/scoring';
 import {translate} from 'i18n';
-import {formatShortDate, formatTally, formatWinRate} from 'i18n/insightText';
+import {
+  formatMetricName,
+  formatShortDate,
+  formatTally,
+  formatWinRate,
+} from 'i18n/insightText';
 
 import {ChangeText} from './ChangeText';
 import {TrendGraph} from './TrendGraph';
 
 const METRICS = Object.keys(TREND_MIN_COUNTS) as TrendMetric[];
 
-type TrendProps = {trend: readonly TrendWeek[]};
+type TrendProps = {sport: Sport; trend: readonly TrendWeek[]};
 
-function formatMetricName(metric: TrendMetric): string {
-  return translate(`progress.trend.name.${metric}`);
-}
-
-function TrendHeading({metric}: {metric: TrendMetric}): ReactElement {
+function TrendHeading({name}: {name: string}): ReactElement {
   return (
     <Text role="heading" variant="label" tone="secondary">
       {translate('progress.trend.heading', {
-        metric: formatMetricName(metric),
+        metric: name,
         weeks: TREND_WEEK_COUNT,
       })}
     </Text>
@@ -56,6 +58,7 @@ function TooFewNotice({metric}: {metric: TrendMetric}): ReactElement {
 }
 
 function TrendDetails({
+  sport,
   trend,
   metric,
 }: TrendProps & {metric: TrendMetric}): ReactElement {
@@ -89,7 +92,7 @@ function TrendDetails({
         </Text>
       </View>
       <TrendGraph
-        name={formatMetricName(metric)}
+        name={formatMetricName(sport, metric)}
         trend={trend}
         points={points}
         selected={selected}
@@ -99,12 +102,12 @@ function TrendDetails({
   );
 }
 
-export function TrendCard({trend}: TrendProps): ReactElement {
+export function TrendCard({sport, trend}: TrendProps): ReactElement {
   const [selectedMetric, setSelectedMetric] = useState<TrendMetric>('matches');
   return (
     <Card className="gap-1.5">
-      <TrendHeading metric={selectedMetric} />
-      <TrendDetails trend={trend} metric={selectedMetric} />
+      <TrendHeading name={formatMetricName(sport, selectedMetric)} />
+      <TrendDetails sport={sport} trend={trend} metric={selectedMetric} />
       <View
         role="radiogroup"
         aria-label={translate('progress.trend.metricLabel')}
@@ -133,12 +136,12 @@ export function TrendCard({trend}: TrendProps): ReactElement {
 }
 
 /** The win rate without controls, for the locked state. */
-export function TrendPreview({trend}: TrendProps): ReactElement {
+export function TrendPreview({sport, trend}: TrendProps): ReactElement {
   return (
     <Card className="gap-1.5">
-      <TrendHeading metric="matches" />
+      <TrendHeading name={formatMetricName(sport, 'matches')} />
       <TrendGraph
-        name={formatMetricName('matches')}
+        name={formatMetricName(sport, 'matches')}
         trend={trend}
         points={listTrendPoints(trend, 'matches')}
       />

@@ -40,13 +40,13 @@ export function TrendsPanel({sport}: {sport: Sport}): ReactElement {
           title={translate('progress.locked.trends.title')}
           message={translate('progress.locked.trends.message')}
           onUnlock={openPaywall}>
-          <TrendPreview trend={trend} />
+          <TrendPreview sport={sport} trend={trend} />
         </LockedPreview>
       );
     }
     return (
       <Columns
-        first={<TrendCard key={sport} trend={trend} />}
+        first={<TrendCard key={sport} sport={sport} trend={trend} />}
         second={
           <>
             <RecordTiles

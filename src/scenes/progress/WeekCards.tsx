@@ -6,6 +6,7 @@ import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import type {WeeklyReport} from 'features/coach';
 import {getPercentageChange, type PeriodSummary} from 'features/insights';
+import type {Sport} from 'features/scoring';
 import {formatDuration, joinDetails, translate} from 'i18n';
 import {formatTally, formatWinRate} from 'i18n/insightText';
 import {gradients} from 'theme/tokens';
@@ -46,15 +47,15 @@ function formatWeekDetails({tallies, durationMs}: PeriodSummary): string {
 export function WeekResultCard({
   report: {week, previousWeek},
 }: WeekCardProps): ReactElement {
-  const hasMatches = week.matchCount > 0;
+  const hasWin = week.tallies.matches.wonCount > 0;
   return (
-    <Card gradient={hasMatches ? gradients.win : undefined} className="gap-2.5">
+    <Card gradient={hasWin ? gradients.win : undefined} className="gap-2.5">
       <View>
         <Text variant="display" maxFontSizeMultiplier={1.3}>
           {formatMatchCount(week)}
         </Text>
-        <Text variant="bodyStrong" tone={hasMatches ? 'teamA' : 'secondary'}>
-          {hasMatches
+        <Text variant="bodyStrong" tone={hasWin ? 'teamA' : 'secondary'}>
+          {week.matchCount > 0
             ? formatWeekDetails(week)
             : translate('progress.week.emptyHint')}
         </Text>
@@ -76,8 +77,9 @@ export function WeekResultCard({
 
 /** Renders nothing for a week without rallies. */
 export function WeekComparisonCard({
+  sport,
   report: {week, previousWeek},
-}: WeekCardProps): ReactElement | null {
+}: WeekCardProps & {sport: Sport}): ReactElement | null {
   const metrics = COMPARED_METRICS.filter(
     metric => week.tallies[metric].totalCount > 0,
   );
@@ -95,7 +97,7 @@ export function WeekComparisonCard({
             key={metric}
             title={translate(
               metric === 'points'
-                ? 'progress.trend.name.points'
+                ? `insights.pointsWon.${sport}`
                 : `coach.focus.${metric}`,
             )}
             subtitle={joinDetails(

@@ -32,7 +32,7 @@ export function WeekPanel({sport}: {sport: Sport}): ReactElement {
               first={
                 <>
                   <WeekResultCard report={report} />
-                  <WeekComparisonCard report={report} />
+                  <WeekComparisonCard sport={sport} report={report} />
                 </>
               }
               second={<WeekCoachNotes report={report} />}
@@ -43,7 +43,7 @@ export function WeekPanel({sport}: {sport: Sport}): ReactElement {
               message={translate('progress.locked.week.message')}
               onUnlock={openPaywall}>
               <WeekResultCard report={report} />
-              <WeekComparisonCard report={report} />
+              <WeekComparisonCard sport={sport} report={report} />
             </LockedPreview>
           )
         }
