@@ -6,6 +6,7 @@ import {
   replaceEventPlayer,
   type EventGame,
   type EventRecord,
+  type EventRecords,
   type GameKey,
 } from 'features/events';
 
@@ -82,7 +83,7 @@ export async function writeEventGameRows(
 /** Stores each given record with a new revision. */
 export async function saveEventRecords(
   transaction: Transaction,
-  {event, games}: {event?: EventRecord; games: EventGame[]},
+  {event, games}: EventRecords,
 ): Promise<void> {
   for (const game of games) {
     await writeEventGameRows(transaction, game);

@@ -6,12 +6,13 @@ import {
 } from 'features/scoring';
 
 import {applyStandings} from './eventChanges';
-import {getEventGameId, isGameFinal, listRoundGames} from './games';
+import {isGameFinal, listRoundGames} from './games';
+import {mergeEventRecords} from './records';
 import type {EventGame, EventState, GamePosition} from './schemas';
 
 const POINTS_PER_SERVE_TURN = 4;
 
-function getGame(
+export function getGame(
   state: EventState,
   {roundIndex, courtIndex}: GamePosition,
 ): EventGame {
@@ -25,11 +26,7 @@ function getGame(
 }
 
 function replaceGame(state: EventState, game: EventGame): EventState {
-  const gameId = getEventGameId(game);
-  const otherGames = state.games.filter(
-    other => getEventGameId(other) !== gameId,
-  );
-  const nextState = {...state, games: [...otherGames, game]};
+  const nextState = mergeEventRecords(state, {games: [game]});
   return game.roundIndex < state.event.currentRoundIndex
     ? applyStandings(nextState)
     : nextState;

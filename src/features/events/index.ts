@@ -4,6 +4,7 @@ export * from './eventChanges';
 export * from './gameChanges';
 export * from './games';
 export * from './playerList';
+export * from './records';
 export * from './replacePlayer';
 export * from './roundCounts';
 export * from './schedule';

@@ -87,3 +87,12 @@ export function countPlayedRounds({event, games}: EventState): number {
   const finalGames = games.filter(game => isGameFinal(event, game));
   return new Set(finalGames.map(game => game.roundIndex)).size;
 }
+
+const PODIUM_RANKS = [1, 2, 3];
+
+/** The players on each step of the podium, best first. A tie leaves the following rank without a step. */
+export function listPodiumSteps(standings: readonly Standing[]): Standing[][] {
+  return PODIUM_RANKS.map(rank =>
+    standings.filter(row => row.rank === rank),
+  ).filter(step => step.length > 0);
+}

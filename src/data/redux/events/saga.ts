@@ -1,5 +1,16 @@
-import type {SagaGenerator} from 'typed-redux-saga';
+import {call, delay, takeLatest, type SagaGenerator} from 'typed-redux-saga';
 
 import type {SagaContext} from 'data/redux/types';
 
-export function* runEventsSaga(_context: SagaContext): SagaGenerator<void> {}
+import {reportEventSaveFailure} from './runningEventSlice';
+import {saveUnsavedRecords} from './thunks';
+
+const SAVE_RETRY_DELAY_MS = 3000;
+
+/** Retries a failed save until it succeeds: each failure schedules the next attempt. */
+export function* runEventsSaga({dispatch}: SagaContext): SagaGenerator<void> {
+  yield* takeLatest(reportEventSaveFailure.match, function* retryEventSave() {
+    yield* delay(SAVE_RETRY_DELAY_MS);
+    yield* call(() => dispatch(saveUnsavedRecords()));
+  });
+}
