@@ -1,6 +1,7 @@
 import {clickRallies} from 'test/browser/liveScore';
 import {
   clickControl,
+  PHONE_VIEWPORT,
   setPreviewChoice,
   waitForText,
 } from 'test/browser/preview';
@@ -66,7 +67,7 @@ export const scenarios: Scenario[] = [
       await clickControl(page, /^Centurion/);
       await captureState('locked');
       await clickControl(page, 'Back');
-      await clickControl(page, /^First win/);
+      await clickControl(page, /^Comeback/);
       await captureState('share');
     },
   },
@@ -81,6 +82,10 @@ export const scenarios: Scenario[] = [
       await clickControl(page, 'Back');
       await waitForText(page, '3 badges unlocked');
       await captureState('home');
+      await page
+        .getByRole('button', {name: 'Dismiss'})
+        .waitFor({state: 'hidden'});
+      await captureState('strip');
     },
   },
   {
@@ -91,12 +96,21 @@ export const scenarios: Scenario[] = [
     async run(page, captureState) {
       await waitForText(page, 'Your courts');
       await captureState('map');
-      await clickControl(page, /^3 courts/);
-      await page.getByRole('button', {name: 'Pin: Parque Norte'}).waitFor();
-      await captureState('city');
       await clickControl(page, /^Office rooftop/);
       await clickControl(page, 'I’m here: pin it');
       await captureState('denied');
+    },
+  },
+  {
+    name: 'people-cluster',
+    sample: 12,
+    route: {name: 'CourtsMap'},
+    // A resize frames all courts again.
+    viewports: [PHONE_VIEWPORT],
+    async run(page, captureState) {
+      await clickControl(page, /^3 courts/);
+      await page.getByRole('button', {name: 'Pin: Parque Norte'}).waitFor();
+      await captureState('opened');
     },
   },
   {

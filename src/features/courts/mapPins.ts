@@ -26,7 +26,7 @@ export type PinIndex = {
 };
 
 /** Pins closer than this many points form a cluster, so that their names stay readable. */
-const CLUSTER_RADIUS = 64;
+const CLUSTER_RADIUS = 76;
 
 function isPinned(court: CourtSummary): court is PinnedCourt {
   return court.coordinates !== null;

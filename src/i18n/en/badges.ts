@@ -1,5 +1,7 @@
 export const badges = {
   title: 'Badges',
+  detailTitle: 'Badge',
+  yourProgress: 'Your progress',
   count: '%{unlockedCount} of %{totalCount}',
   seeAll: 'All badges: %{countText}',
   collected: 'badges earned',

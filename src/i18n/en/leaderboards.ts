@@ -6,7 +6,6 @@ export const leaderboards = {
     matchesPlayed: 'Matches played',
   },
   scope: {global: 'Global', friends: 'Friends'},
-  scopeLabel: 'Compare with',
   rule: 'Only finished matches that you scored live count.',
   signedOut: {
     title: 'See where you rank',

@@ -2,6 +2,8 @@ import type {badges as english} from 'i18n/en/badges';
 
 export const badges: typeof english = {
   title: 'Insignias',
+  detailTitle: 'Insignia',
+  yourProgress: 'Tu progreso',
   count: '%{unlockedCount} de %{totalCount}',
   seeAll: 'Todas las insignias: %{countText}',
   collected: 'insignias conseguidas',

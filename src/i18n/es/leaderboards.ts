@@ -8,7 +8,6 @@ export const leaderboards: typeof english = {
     matchesPlayed: 'Partidos jugados',
   },
   scope: {global: 'Global', friends: 'Amigos'},
-  scopeLabel: 'Comparar con',
   rule: 'Solo cuentan los partidos terminados que anotaste en directo.',
   signedOut: {
     title: 'Descubre tu puesto',

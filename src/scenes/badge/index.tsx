@@ -34,7 +34,7 @@ function LockedBadge({badge}: {badge: Badge}): ReactElement {
       </Text>
       <Card className="mt-4 gap-2 self-stretch">
         <Text variant="label" tone="secondary">
-          {translate('badges.locked')}
+          {translate('badges.yourProgress')}
         </Text>
         <Text variant="figure">{status}</Text>
         <ProgressTrack ratio={badge.progress / badge.target} />
@@ -51,7 +51,7 @@ function UnlockedBadgeScreen({badge}: {badge: Badge}): ReactElement {
   const {matchId} = badge;
   return (
     <Screen
-      title={translate('badges.title')}
+      title={translate('badges.detailTitle')}
       footer={
         <>
           <Button
@@ -99,7 +99,7 @@ export default function BadgeScene(): ReactElement {
     return <UnlockedBadgeScreen badge={badge} />;
   }
   return (
-    <Screen title={translate('badges.title')}>
+    <Screen title={translate('badges.detailTitle')}>
       <QueryContent
         query={{data: badge, isError, refetch}}
         skeletonHeights={[440]}>

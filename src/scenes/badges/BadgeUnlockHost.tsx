@@ -78,8 +78,8 @@ function UnlockCard({badges}: {badges: Badge[]}): ReactElement {
                 {title}
               </Text>
               <Text
-                variant={isSingle ? 'figure' : 'heading'}
-                numberOfLines={2}
+                variant={isSingle ? 'figure' : 'bodyStrong'}
+                numberOfLines={3}
                 maxFontSizeMultiplier={1.3}>
                 {names}
               </Text>

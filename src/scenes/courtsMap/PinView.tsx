@@ -11,7 +11,7 @@ import {colors, shadows} from 'theme/tokens';
 export function PinView({pin: {courts}}: {pin: MapPin}): ReactElement {
   const isCluster = courts.length > 1;
   return (
-    <View className="h-20 w-26 items-center justify-center">
+    <View className="h-20 w-28 items-center justify-center">
       <View
         className="h-9 w-9 items-center justify-center rounded-full border-2 border-white"
         style={{
@@ -28,19 +28,10 @@ export function PinView({pin: {courts}}: {pin: MapPin}): ReactElement {
           </Svg>
         )}
       </View>
-      <View className="absolute bottom-0 max-w-full flex-row rounded-full bg-black/80 px-2 py-0.5">
-        <FixedText
-          size={11}
-          weight="extrabold"
-          numberOfLines={1}
-          style={{flexShrink: 1}}>
+      <View className="absolute bottom-0 max-w-full rounded-full bg-black/80 px-2 py-0.5">
+        <FixedText size={11} weight="extrabold" numberOfLines={1}>
           {courts[0].name}
         </FixedText>
-        {isCluster && (
-          <FixedText size={11} color={colors.teamB} style={{marginLeft: 3}}>
-            {`+${courts.length - 1}`}
-          </FixedText>
-        )}
       </View>
     </View>
   );

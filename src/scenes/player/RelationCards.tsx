@@ -28,7 +28,7 @@ function RelationCard({
   const hasResults = countResults(winLoss) > 0;
   const hasNightGames = countPlayed(record, 'nightGames') > 0;
   return (
-    <Card className="flex-1 gap-1.5">
+    <Card className="min-w-[47%] grow gap-1.5">
       <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.5}>
         {translate(`people.player.${relation}`)}
       </Text>
@@ -70,7 +70,7 @@ function RelationCard({
 
 export function RelationCards({record}: {record: PlayerRecord}): ReactElement {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <RelationCard record={record} relation="together" />
       <RelationCard record={record} relation="against" />
     </View>

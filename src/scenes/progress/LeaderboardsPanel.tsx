@@ -1,16 +1,20 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Globe from 'lucide-react-native/icons/globe';
+import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 
+import {ActionChips} from 'components/ActionChips';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {CourtLines} from 'components/CourtLines';
-import {Icon} from 'components/Icon';
 import {QueryContent} from 'components/QueryContent';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
-import {LEADERBOARD_KEYS, type LeaderboardKey} from 'features/leaderboards';
+import {
+  LEADERBOARD_KEYS,
+  type LeaderboardKey,
+  type LeaderboardScope,
+} from 'features/leaderboards';
 import type {Sport} from 'features/scoring';
 import {formatNumber, translate} from 'i18n';
 import {colors, gradients} from 'theme/tokens';
@@ -29,13 +33,14 @@ const BOARD_ARTWORK: Record<LeaderboardKey, {sport: Sport; color: string}> = {
 type BoardCardProps = {
   boardKey: LeaderboardKey;
   score: number;
-  onPress?(): void;
+  /** Absent while the user is signed out. */
+  onOpen?(scope: LeaderboardScope): void;
 };
 
-function BoardCard({boardKey, score, onPress}: BoardCardProps): ReactElement {
+function BoardCard({boardKey, score, onOpen}: BoardCardProps): ReactElement {
   const {sport, color} = BOARD_ARTWORK[boardKey];
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-2">
+    <Card className="gap-2">
       <View aria-hidden className="absolute right-0 top-0">
         <Svg width={170} height={160}>
           <CourtLines
@@ -47,13 +52,21 @@ function BoardCard({boardKey, score, onPress}: BoardCardProps): ReactElement {
           />
         </Svg>
       </View>
-      <View className="flex-1">
+      <View>
         <Text variant="label" tone="secondary">
           {translate(`leaderboards.boards.${boardKey}`)}
         </Text>
         <Text variant="display">{formatNumber(score)}</Text>
       </View>
-      {onPress && <Icon icon={ChevronRight} />}
+      {onOpen && (
+        <ActionChips
+          actions={(['friends', 'global'] as const).map(scope => ({
+            label: translate(`leaderboards.scope.${scope}`),
+            icon: scope === 'friends' ? Users : Globe,
+            onPress: () => onOpen(scope),
+          }))}
+        />
+      )}
     </Card>
   );
 }
@@ -95,19 +108,9 @@ export function LeaderboardsPanel(): ReactElement {
   const isSignedIn = viewModel.statusQuery.data === 'signedIn';
   return (
     <View className="gap-3">
-      <QueryContent query={viewModel.statusQuery} skeletonHeights={[46]}>
+      <QueryContent query={viewModel.statusQuery} skeletonHeights={[190]}>
         {status =>
-          status === 'signedIn' ? (
-            <SegmentedControl
-              label={translate('leaderboards.scopeLabel')}
-              options={(['friends', 'global'] as const).map(value => ({
-                value,
-                label: translate(`leaderboards.scope.${value}`),
-              }))}
-              value={viewModel.scope}
-              onChange={viewModel.setScope}
-            />
-          ) : (
+          status !== 'signedIn' && (
             <StatusCard status={status} viewModel={viewModel} />
           )
         }
@@ -121,8 +124,10 @@ export function LeaderboardsPanel(): ReactElement {
               key={key}
               boardKey={key}
               score={scores[key]}
-              onPress={
-                isSignedIn ? () => viewModel.openLeaderboard(key) : undefined
+              onOpen={
+                isSignedIn
+                  ? scope => viewModel.openLeaderboard(key, scope)
+                  : undefined
               }
             />
           ))

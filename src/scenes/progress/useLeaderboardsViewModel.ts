@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 
 import type {Query} from 'components/QueryContent';
 import {
@@ -25,12 +25,10 @@ export type LeaderboardsViewModel = {
   networkName: string;
   statusQuery: Query<LeaderboardStatus>;
   scoresQuery: Query<LeaderboardScores>;
-  scope: LeaderboardScope;
   isBusy: boolean;
-  setScope(scope: LeaderboardScope): void;
   joinNetwork(): void;
   leaveNetwork(): void;
-  openLeaderboard(key: LeaderboardKey): void;
+  openLeaderboard(key: LeaderboardKey, scope: LeaderboardScope): void;
 };
 
 export function useLeaderboardsViewModel(): LeaderboardsViewModel {
@@ -39,7 +37,6 @@ export function useLeaderboardsViewModel(): LeaderboardsViewModel {
   const {isRunning, runCommand} = useCommand();
   const statusQuery = useGetLeaderboardStatusQuery();
   const scoresQuery = useGetLeaderboardScoresQuery();
-  const [scope, setScope] = useState<LeaderboardScope>('friends');
   const {refetch: reloadStatus} = statusQuery;
 
   // The user can sign in or out in the system settings.
@@ -53,9 +50,7 @@ export function useLeaderboardsViewModel(): LeaderboardsViewModel {
     networkName: translate(`leaderboards.network.${leaderboards.network}`),
     statusQuery,
     scoresQuery,
-    scope,
     isBusy: isRunning,
-    setScope,
     joinNetwork: () =>
       runCommand(async () => {
         await dispatch(joinLeaderboards());
@@ -66,7 +61,7 @@ export function useLeaderboardsViewModel(): LeaderboardsViewModel {
         await dispatch(leaveLeaderboards());
         await reloadStatus();
       }),
-    openLeaderboard: key =>
+    openLeaderboard: (key, scope) =>
       runCommand(
         () => dispatch(showLeaderboard(key, scope)),
         'leaderboards.openFailed',
