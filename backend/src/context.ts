@@ -11,6 +11,10 @@ export type ServerContext = {
   limits: ServerLimits;
   rateLimits: RateLimits;
   logger: Logger;
-  /** The database's total at the last maintenance run, plus this instance's writes since. */
-  storage: {totalBytes: number};
+  storage: {
+    /** The database's total at the last maintenance run. */
+    measuredBytes: number;
+    /** What this instance has committed since that measurement began. */
+    addedBytes: number;
+  };
 };

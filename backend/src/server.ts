@@ -51,7 +51,7 @@ export async function startCrewServer(
     logger,
     mediaFiles: await openMediaFiles(options.mediaDirectory),
     rateLimits: createRateLimits(limits, options.trustedProxyCount),
-    storage: {totalBytes: 0},
+    storage: {measuredBytes: 0, addedBytes: 0},
   };
   await refreshTotalStorage(context);
   const hub = await startHub(context);

@@ -80,17 +80,29 @@ export function readCrew<Result>(
 }
 
 /** The role check and `work` run under the crew's lock, in one transaction. */
-export function writeCrew<Result>(
-  {repository}: ServerContext,
+export async function writeCrew<Result>(
+  {repository, storage}: ServerContext,
   {authorRef, crewId}: CrewCaller,
   role: Role,
   work: CrewWork<Result>,
 ): Promise<Result> {
-  return repository.runTransaction(async queries => {
-    const scope = await loadCrewScope(queries, await queries.lockCrew(crewId));
-    assertRole(scope, authorRef, role);
-    return work(scope);
-  });
+  const {result, addedBytes} = await repository.runTransaction(
+    async queries => {
+      const scope = await loadCrewScope(
+        queries,
+        await queries.lockCrew(crewId),
+      );
+      assertRole(scope, authorRef, role);
+      const initialBytes = scope.crew.storageBytes;
+      return {
+        result: await work(scope),
+        addedBytes: scope.crew.storageBytes - initialBytes,
+      };
+    },
+  );
+  // Freed bytes count from the next measurement, so that they are never subtracted twice.
+  storage.addedBytes += Math.max(0, addedBytes);
+  return result;
 }
 
 /** Recipients are the active members in `scope`, as of the start of the transaction. */

@@ -10,7 +10,8 @@ export function assertServerCapacity(
   {storage, limits}: ServerContext,
   byteCount: number,
 ): void {
-  if (storage.totalBytes + byteCount > limits.maxTotalStorageBytes) {
+  const totalBytes = storage.measuredBytes + storage.addedBytes;
+  if (totalBytes + byteCount > limits.maxTotalStorageBytes) {
     throw new CrewError(
       'server_storage_full',
       'The server has reached maxTotalStorageBytes.',
@@ -38,12 +39,14 @@ export function chargeStorage(
 ): void {
   assertServerCapacity(context, byteCount);
   crew.storageBytes += byteCount;
-  context.storage.totalBytes += byteCount;
 }
 
 export async function refreshTotalStorage({
   storage,
   repository,
 }: ServerContext): Promise<void> {
-  storage.totalBytes = await repository.queries.sumStorageBytes();
+  // A write that commits during the query can be missing from the sum, so it stays in addedBytes.
+  const includedBytes = storage.addedBytes;
+  storage.measuredBytes = await repository.queries.sumStorageBytes();
+  storage.addedBytes -= includedBytes;
 }
