@@ -1,4 +1,4 @@
-import {combineReducers} from '@reduxjs/toolkit';
+import {combineReducers, type Action} from '@reduxjs/toolkit';
 
 import {badgesSlice} from './badges/slice';
 import {eventDraftSlice} from './events/draftSlice';
@@ -12,10 +12,11 @@ import {liveMatchSlice} from './liveMatch/slice';
 import {matchSetupSlice} from './matchSetup/slice';
 import {noticeSlice} from './notice/slice';
 import {recordsApi} from './recordsApi';
+import {resetUserState} from './resetUserState';
 import {settingsSlice} from './settings/slice';
 import {subscriptionSlice} from './subscription/slice';
 
-export const rootReducer = combineReducers({
+const combinedReducer = combineReducers({
   badges: badgesSlice.reducer,
   eventDraft: eventDraftSlice.reducer,
   runningEvent: runningEventSlice.reducer,
@@ -31,6 +32,19 @@ export const rootReducer = combineReducers({
   settings: settingsSlice.reducer,
   subscription: subscriptionSlice.reducer,
 });
+
+type CombinedState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(
+  state: CombinedState | undefined,
+  action: Action,
+): CombinedState {
+  if (state && resetUserState.match(action)) {
+    const {records, subscription} = state;
+    return combinedReducer({records, subscription}, action);
+  }
+  return combinedReducer(state, action);
+}
 
 /** The slices that redux-persist keeps between launches. */
 export const PERSISTED_SLICES = [

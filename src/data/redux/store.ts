@@ -5,8 +5,9 @@ import createSagaMiddleware from 'redux-saga';
 
 import {NewerSchemaError} from 'data/sqlite/migrate';
 import {openDatabases} from 'data/sqlite/openDatabases';
-import {resolveLocale, setLocale} from 'i18n';
+import {resolveLocale, setLocale, type LanguagePreference} from 'i18n';
 import type {AppServices} from 'services';
+import type {DeviceLocale} from 'services/locale';
 
 import {loadLiveMatch} from './liveMatch/thunks';
 import {playersApi} from './players/queries';
@@ -25,6 +26,20 @@ export type AppRuntime = {
 
 export function isNewerSchemaError(error: unknown): boolean {
   return error instanceof NewerSchemaError;
+}
+
+/** Subscribes before any component does, so the locale changes before the scenes render again. */
+function followLanguageSetting(store: AppStore, locale: DeviceLocale): void {
+  let appliedLanguage: LanguagePreference | undefined;
+  function applyLanguage(): void {
+    const {language} = store.getState().settings;
+    if (language !== appliedLanguage) {
+      appliedLanguage = language;
+      setLocale(resolveLocale(language, locale.getLanguageTags()));
+    }
+  }
+  applyLanguage();
+  store.subscribe(applyLanguage);
 }
 
 /** Opens the databases, restores the persisted slices and the live match, and starts the sagas. */
@@ -64,12 +79,7 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
     // Nearly every scene shows names, so this subscription lasts as long as the store.
     dispatch(playersApi.endpoints.listPlayers.initiate()).unwrap(),
   ]);
-  setLocale(
-    resolveLocale(
-      store.getState().settings.language,
-      services.locale.getLanguageTags(),
-    ),
-  );
+  followLanguageSetting(store, services.locale);
   const tasks = SAGAS.map(saga =>
     sagaMiddleware.run(saga, {...context, dispatch}),
   );

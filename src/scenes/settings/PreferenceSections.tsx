@@ -57,7 +57,7 @@ export function PreferenceSections({
             label: translate(`settings.language.${value}`),
           }))}
           value={settings.language}
-          onChange={viewModel.changeLanguage}
+          onChange={language => changeSettings({language})}
         />
       </Card>
     </>

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 
 import {changeSettings, type Settings} from 'data/redux/settings/slice';
-import {changeLanguage} from 'data/redux/settings/thunks';
 import {MY_PLAYER_ID} from 'features/players';
 import {usePlayerNames} from 'hooks/usePlayerNames';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {useUnits} from 'hooks/useUnits';
-import type {LanguagePreference, Units} from 'i18n';
+import type {Units} from 'i18n';
 import {useStackNavigation, type Routes} from 'scenes/navigation/routes';
 
 export type SettingsViewModel = {
@@ -16,7 +15,6 @@ export type SettingsViewModel = {
   isNameSheetOpen: boolean;
   setIsNameSheetOpen(isOpen: boolean): void;
   changeSettings(changes: Partial<Settings>): void;
-  changeLanguage(language: LanguagePreference): void;
   openLegalPage(page: Routes['Legal']['page']): void;
 };
 
@@ -31,7 +29,6 @@ export function useSettingsViewModel(): SettingsViewModel {
     isNameSheetOpen,
     setIsNameSheetOpen,
     changeSettings: changes => dispatch(changeSettings(changes)),
-    changeLanguage: language => dispatch(changeLanguage(language)),
     openLegalPage: page => navigation.navigate('Legal', {page}),
   };
 }
