@@ -14,7 +14,7 @@ export const legal = {
     },
     crews: {
       title: 'What the crew server sees',
-      body: 'PENDING',
+      body: 'The app contacts our server only once you create or join a crew. Posts, photos, names and reports are encrypted on your phone with a key the server never gets. It stores that encrypted data, its size, random ids and times, so it knows which id is in which crew and when it posted. All this is kept until the crew is deleted; a deleted post keeps only its ids and time. Your random id and a hash of its token are kept indefinitely. Your IP address is held in memory for up to two hours to limit abuse, and is never logged.',
     },
     crewLimits: {
       title: 'The limits of a crew’s privacy',

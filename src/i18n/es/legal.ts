@@ -16,7 +16,7 @@ export const legal: typeof english = {
     },
     crews: {
       title: 'Qué ve el servidor de grupos',
-      body: 'PENDING',
+      body: 'La app solo contacta con nuestro servidor cuando creas un grupo o te unes a uno. Las publicaciones, fotos, nombres y denuncias se cifran en tu teléfono con una clave que el servidor nunca recibe. Guarda esos datos cifrados, su tamaño, identificadores aleatorios y fechas, así que sabe qué identificador está en qué grupo y cuándo publicó. Todo se conserva hasta que se elimina el grupo; de una publicación borrada solo quedan sus identificadores y su fecha. Tu identificador aleatorio y un hash de su credencial se conservan indefinidamente. Tu dirección IP se mantiene en memoria hasta dos horas para limitar abusos y nunca se registra.',
     },
     crewLimits: {
       title: 'Límites de la privacidad de un grupo',
