@@ -45,7 +45,6 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'display-portrait',
-    controls: {textSize: '200%'},
     async run(page, captureState) {
       await startPickleball(page);
       await clickRallies(page, 'A'.repeat(10));
@@ -90,6 +89,18 @@ export const scenarios: Scenario[] = [
       await captureState('disconnected');
       await clickControl(page, 'Show the pairing code');
       await captureState('offline');
+    },
+  },
+  {
+    name: 'display-large-text',
+    controls: {textSize: '200%'},
+    route: {name: 'PairDisplay'},
+    async run(page, captureState) {
+      await waitForText(page, 'Put the score courtside');
+      await captureState('form');
+      await clickControl(page, /^Use as a second screen/);
+      await readDisplayLink(page);
+      await captureState('code');
     },
   },
   {

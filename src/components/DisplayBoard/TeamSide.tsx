@@ -6,15 +6,16 @@ import {FixedText} from 'components/FixedText';
 import {Icon} from 'components/Icon';
 import {ScoreNumeral} from 'components/ScoreNumeral';
 import {ServeBall} from 'components/ServeBall';
-import type {DisplayScore, DisplayTeam} from 'features/display';
+import type {DisplayScore} from 'features/display';
 import type {Team} from 'features/scoring';
 import {translate} from 'i18n';
 import {colors} from 'theme/tokens';
 
 import {useBoardPalette} from './useBoardPalette';
 
-/** A longer name is set smaller, on two lines. */
-const MAX_SHORT_NAME_LENGTH = 14;
+/** A longer name is set smaller, on two lines. Each set's column takes the room of three letters. */
+const MAX_SHORT_NAME_LENGTH = 19;
+const LETTERS_PER_SET = 3;
 
 type TeamSideProps = {
   team: Team;
@@ -25,7 +26,7 @@ type TeamSideProps = {
 };
 
 function describeTeam({team, score, onScoreRally}: TeamSideProps): string {
-  const {name, points, sets}: DisplayTeam = score.teams[team];
+  const {name, points, sets} = score.teams[team];
   const labelKey = onScoreRally ? 'liveScore.rallyLabel' : 'display.teamLabel';
   const counts = sets.map(({count}) => count).join(', ');
   return [
@@ -40,7 +41,9 @@ function describeTeam({team, score, onScoreRally}: TeamSideProps): string {
 function TeamHeader({team, score, textSize}: TeamSideProps): ReactElement {
   const palette = useBoardPalette();
   const {name, sets} = score.teams[team];
-  const nameSize = textSize * (name.length > MAX_SHORT_NAME_LENGTH ? 0.68 : 1);
+  const isShort =
+    name.length + sets.length * LETTERS_PER_SET <= MAX_SHORT_NAME_LENGTH;
+  const nameSize = textSize * (isShort ? 1 : 0.72);
   return (
     <View
       className="flex-row items-center"
@@ -58,15 +61,16 @@ function TeamHeader({team, score, textSize}: TeamSideProps): ReactElement {
       <FixedText
         size={nameSize}
         color={palette.text}
-        numberOfLines={2}
-        style={{flex: 1, lineHeight: textSize * 1.05}}>
+        numberOfLines={isShort ? 1 : 2}
+        style={{flex: 1}}>
         {name}
       </FixedText>
       {sets.map(({count, isLost}, setIndex) => (
         <FixedText
           key={setIndex}
           size={textSize * 1.6}
-          color={isLost ? palette.mutedText : palette.text}>
+          color={isLost ? palette.mutedText : palette.text}
+          style={{marginLeft: textSize * 0.4}}>
           {count}
         </FixedText>
       ))}

@@ -1,4 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {clsx} from 'clsx';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Moon from 'lucide-react-native/icons/moon';
@@ -13,6 +14,7 @@ import type {DisplayScore} from 'features/display';
 import {getOpponent, type Team} from 'features/scoring';
 import {useAppDispatch} from 'hooks/useStore';
 import {translate} from 'i18n';
+import {breakpoints} from 'theme/tokens';
 
 import {BoardButton} from './BoardButton';
 import {BoardStatus} from './BoardStatus';
@@ -79,7 +81,14 @@ export function DisplayBoard({
       </View>
       {!isLandscape && status}
       <View className="flex-row items-center">
-        <View className="w-28 flex-row">
+        {/* Where there is room, it is as wide as the three trailing buttons, which centres the status. */}
+        <View
+          className={clsx(
+            'flex-row',
+            width >= breakpoints.tablet && trailingControl
+              ? 'w-[168px]'
+              : 'w-28',
+          )}>
           <BoardButton
             icon={X}
             label={translate('common.close')}

@@ -38,7 +38,7 @@ export const displayScoreSchema = z.object({
 });
 
 export type DisplayScore = z.infer<typeof displayScoreSchema>;
-export type DisplayTeam = DisplayScore['teams'][Team];
+type DisplayTeam = DisplayScore['teams'][Team];
 
 type DisplayOptions = Pick<
   DisplayScore,

@@ -1,7 +1,3 @@
-export {
-  createDisplayScore,
-  type DisplayScore,
-  type DisplayTeam,
-} from './displayScore';
+export {createDisplayScore, type DisplayScore} from './displayScore';
 export * from './frames';
 export * from './pairingCode';

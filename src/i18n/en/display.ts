@@ -23,6 +23,7 @@ export const display = {
   },
   pair: {
     title: 'Send to another screen',
+    header: 'Second screen',
     hint: 'A tablet or a second phone, over Wi-Fi',
     heading: 'Put the score courtside',
     steps: {

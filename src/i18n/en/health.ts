@@ -1,7 +1,7 @@
 export const health = {
   store: {appleHealth: 'Apple Health', healthConnect: 'Health Connect'},
   permissionPath: {
-    appleHealth: 'your profile › Apps › Rallycall',
+    appleHealth: 'Profile › Apps › Rallycall',
     healthConnect: 'App permissions › Rallycall',
   },
   problem: {
@@ -16,12 +16,12 @@ export const health = {
   },
   advice: {
     notRequested: 'Allow %{store} and this match is added.',
-    denied: 'Turn it on in %{store} (%{path}) and this match is added.',
+    denied: 'To add it, allow access in %{store}: %{path}.',
     updateRequired: 'Install or update %{store} and this match is added.',
     unavailable: 'This device can’t use %{store}. The match itself is safe.',
     failed: '%{store} didn’t take it. The match itself is safe.',
     watchPending: 'Open Rallycall on your watch, near your phone.',
-    watchDenied: 'For your next match, turn it on in %{store} (%{path}).',
+    watchDenied: 'For your next match, allow access in %{store}: %{path}.',
     watchFailed: 'This can happen when another app starts a workout mid-match.',
   },
   action: {allow: 'Allow', open: 'Open', update: 'Update'},

@@ -25,6 +25,7 @@ export const display: typeof english = {
   },
   pair: {
     title: 'Enviar a otra pantalla',
+    header: 'Segunda pantalla',
     hint: 'Una tablet u otro móvil, por wifi',
     heading: 'El marcador, a pie de pista',
     steps: {

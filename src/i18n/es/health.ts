@@ -3,7 +3,7 @@ import type {health as english} from 'i18n/en/health';
 export const health: typeof english = {
   store: {appleHealth: 'Salud', healthConnect: 'Health Connect'},
   permissionPath: {
-    appleHealth: 'tu perfil › Apps › Rallycall',
+    appleHealth: 'Perfil › Apps › Rallycall',
     healthConnect: 'Permisos de aplicaciones › Rallycall',
   },
   problem: {
@@ -18,13 +18,13 @@ export const health: typeof english = {
   },
   advice: {
     notRequested: 'Da acceso a %{store} y se añadirá este partido.',
-    denied: 'Actívalo en %{store} (%{path}) y se añadirá este partido.',
+    denied: 'Para añadirlo, da permiso en %{store}: %{path}.',
     updateRequired: 'Instala o actualiza %{store} y se añadirá este partido.',
     unavailable:
       'Este dispositivo no admite %{store}. El partido está a salvo.',
     failed: '%{store} no lo aceptó. El partido está a salvo.',
     watchPending: 'Abre Rallycall en el reloj, cerca del móvil.',
-    watchDenied: 'Para el próximo partido, actívalo en %{store} (%{path}).',
+    watchDenied: 'Para el próximo partido, da permiso en %{store}: %{path}.',
     watchFailed:
       'Puede pasar si otra app inicia un entreno durante el partido.',
   },

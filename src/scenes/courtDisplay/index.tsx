@@ -1,14 +1,15 @@
 import Cast from 'lucide-react-native/icons/cast';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import Monitor from 'lucide-react-native/icons/monitor';
+import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 
 import {Button} from 'components/Button';
 import {DisplayBoard} from 'components/DisplayBoard';
 import {BoardButton} from 'components/DisplayBoard/BoardButton';
-import {EmptyState} from 'components/EmptyState';
+import {DisplayMessage} from 'components/DisplayMessage';
 import {Screen} from 'components/Screen';
+import {useScreenWakeLock} from 'hooks/useScreenWakeLock';
 import {translate} from 'i18n';
 import {useStackNavigation} from 'scenes/navigation/routes';
 
@@ -56,30 +57,31 @@ function MatchBoard({displayed}: {displayed: DisplayedScore}): ReactElement {
 
 function NoMatch(): ReactElement {
   const navigation = useStackNavigation();
+
+  function openMatchSetup(): void {
+    navigation.popToTop();
+    navigation.navigate('MatchSetup');
+  }
+
   return (
-    <Screen
-      title={translate('display.title')}
-      footer={
-        <Button
-          className="flex-1"
-          label={translate('display.noMatch.start')}
-          onPress={() => {
-            navigation.popToTop();
-            navigation.navigate('MatchSetup');
-          }}
-        />
-      }>
-      <EmptyState
-        icon={Monitor}
+    <Screen title={translate('display.title')} isWide>
+      <DisplayMessage
+        icon={Play}
+        tone="idle"
         title={translate('display.noMatch.title')}
-        message={translate('display.noMatch.message')}
-      />
+        message={translate('display.noMatch.message')}>
+        <Button
+          label={translate('display.noMatch.start')}
+          onPress={openMatchSetup}
+        />
+      </DisplayMessage>
     </Screen>
   );
 }
 
 export default function CourtDisplay(): ReactElement {
   const displayed = useDisplayedScore();
+  useScreenWakeLock();
   return displayed ? (
     <MatchBoard key={displayed.match.id} displayed={displayed} />
   ) : (

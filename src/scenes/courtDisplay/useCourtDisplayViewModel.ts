@@ -7,7 +7,6 @@ import type {DisplayScore} from 'features/display';
 import type {Team} from 'features/scoring';
 import {useCommand} from 'hooks/useCommand';
 import {useScoreFeedback} from 'hooks/useScoreFeedback';
-import {useScreenWakeLock} from 'hooks/useScreenWakeLock';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {formatSpokenScore, translate} from 'i18n';
 import {useStackNavigation} from 'scenes/navigation/routes';
@@ -42,7 +41,6 @@ export function useCourtDisplayViewModel({
   );
   const isScoredHere = match.writer === 'phone';
 
-  useScreenWakeLock();
   useScoreFeedback({
     actionCount: match.actions.length,
     outcome: scoreboard.lastOutcome,

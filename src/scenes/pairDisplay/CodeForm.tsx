@@ -25,7 +25,7 @@ export function CodeForm({
   const {codeError} = viewModel;
   return (
     <Screen
-      title={translate('display.pair.title')}
+      title={translate('display.pair.header')}
       footer={
         <Button
           className="flex-1"

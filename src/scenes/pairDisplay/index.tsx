@@ -1,13 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Cast from 'lucide-react-native/icons/cast';
-import MonitorCheck from 'lucide-react-native/icons/monitor-check';
-import MonitorX from 'lucide-react-native/icons/monitor-x';
+import Check from 'lucide-react-native/icons/check';
+import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
+import {DisplayMessage} from 'components/DisplayMessage';
 import {Screen} from 'components/Screen';
 import type {SenderStatus} from 'data/redux/display/scoreSender';
 import {useAnnouncement} from 'hooks/useAnnouncement';
@@ -23,8 +23,13 @@ import {
 /** The statuses in which the link is up or being retried. */
 const ACTIVE_STATUS_ICONS: Partial<Record<SenderStatus, LucideIcon>> = {
   connecting: Cast,
-  connected: MonitorCheck,
+  connected: Check,
   unreachable: WifiOff,
+};
+
+const STATUS_TONES: Partial<Record<SenderStatus, 'idle' | 'ready'>> = {
+  connecting: 'idle',
+  connected: 'ready',
 };
 
 function PairingStatus({
@@ -39,7 +44,7 @@ function PairingStatus({
   useAnnouncement(title);
   return (
     <Screen
-      title={translate('display.pair.title')}
+      title={translate('display.pair.header')}
       footer={
         <>
           <Button
@@ -59,14 +64,15 @@ function PairingStatus({
           )}
         </>
       }>
-      <EmptyState
-        icon={activeIcon ?? MonitorX}
+      <DisplayMessage
+        icon={activeIcon ?? Unplug}
+        tone={STATUS_TONES[status] ?? 'warning'}
         title={title}
         message={translate(`display.status.${status}.message`)}>
         {activeIcon && status !== 'connected' && (
           <ActivityIndicator aria-hidden color={colors.textSecondary} />
         )}
-      </EmptyState>
+      </DisplayMessage>
     </Screen>
   );
 }

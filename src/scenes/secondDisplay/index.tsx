@@ -1,5 +1,4 @@
-import MonitorCheck from 'lucide-react-native/icons/monitor-check';
-import MonitorX from 'lucide-react-native/icons/monitor-x';
+import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
@@ -7,48 +6,59 @@ import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {DisplayBoard} from 'components/DisplayBoard';
 import {BoardButton} from 'components/DisplayBoard/BoardButton';
-import {EmptyState} from 'components/EmptyState';
+import {DisplayMessage} from 'components/DisplayMessage';
 import {Screen} from 'components/Screen';
 import {Skeleton} from 'components/Skeleton';
-import type {ListenerState} from 'data/redux/display/slice';
 import {translate} from 'i18n';
 
 import {PairingCode} from './PairingCode';
-import {useSecondDisplayViewModel} from './useSecondDisplayViewModel';
+import {
+  useSecondDisplayViewModel,
+  type SecondDisplayViewModel,
+} from './useSecondDisplayViewModel';
 
 const SKELETON_HEIGHTS = [220];
-const STATE_ICONS = {
-  connected: MonitorCheck,
-  noNetwork: WifiOff,
-  failed: MonitorX,
-};
 
 function SetupContent({
-  listener,
-  isPhoneConnected,
+  viewModel,
 }: {
-  listener: ListenerState;
-  isPhoneConnected: boolean;
+  viewModel: SecondDisplayViewModel;
 }): ReactElement {
-  if (listener.status === 'listening' && !isPhoneConnected) {
+  const {listener, isPhoneConnected} = viewModel;
+  if (isPhoneConnected) {
+    return (
+      <DisplayMessage
+        icon={Check}
+        tone="ready"
+        title={translate('display.receive.connected.title')}
+        message={translate('display.receive.connected.message')}
+      />
+    );
+  }
+  if (listener.status === 'listening') {
     return <PairingCode code={listener.code} />;
   }
   if (listener.status === 'starting') {
     return <Skeleton heights={SKELETON_HEIGHTS} />;
   }
-  const state = listener.status === 'listening' ? 'connected' : listener.status;
   return (
-    <EmptyState
-      icon={STATE_ICONS[state]}
-      title={translate(`display.receive.${state}.title`)}
-      message={translate(`display.receive.${state}.message`)}
-    />
+    <DisplayMessage
+      icon={WifiOff}
+      tone="warning"
+      title={translate(`display.receive.${listener.status}.title`)}
+      message={translate(`display.receive.${listener.status}.message`)}>
+      <Button
+        variant="secondary"
+        label={translate('common.retry')}
+        onPress={viewModel.restartListener}
+      />
+    </DisplayMessage>
   );
 }
 
 export default function SecondDisplay(): ReactElement {
   const viewModel = useSecondDisplayViewModel();
-  const {score, listener, isPhoneConnected} = viewModel;
+  const {score, isPhoneConnected} = viewModel;
 
   if (score) {
     const isStale = !isPhoneConnected && !score.isEnded;
@@ -69,20 +79,8 @@ export default function SecondDisplay(): ReactElement {
     );
   }
   return (
-    <Screen
-      title={translate('display.title')}
-      isWide
-      footer={
-        (listener.status === 'failed' || listener.status === 'noNetwork') && (
-          <Button
-            className="flex-1"
-            variant="secondary"
-            label={translate('common.retry')}
-            onPress={viewModel.restartListener}
-          />
-        )
-      }>
-      <SetupContent listener={listener} isPhoneConnected={isPhoneConnected} />
+    <Screen title={translate('display.title')} isWide>
+      <SetupContent viewModel={viewModel} />
     </Screen>
   );
 }

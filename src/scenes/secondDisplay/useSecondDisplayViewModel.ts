@@ -9,7 +9,7 @@ import type {DisplayScore} from 'features/display';
 import {useScreenWakeLock} from 'hooks/useScreenWakeLock';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 
-type SecondDisplayViewModel = {
+export type SecondDisplayViewModel = {
   listener: ListenerState;
   isPhoneConnected: boolean;
   /** Null while the code or the waiting state shows. */
