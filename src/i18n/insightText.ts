@@ -1,6 +1,6 @@
 import {
   getWinRate,
-  isSuperTiebreakEntry,
+  isSuperTiebreakIndex,
   type RallyRecord,
   type Tally,
   type TrendMetric,
@@ -20,7 +20,7 @@ import {translate} from './translate';
 
 /** "Set 2", "Tie-break" or "Game 1". */
 export function formatSetName(rules: MatchRules, setIndex: number): string {
-  return isSuperTiebreakEntry(rules, setIndex)
+  return isSuperTiebreakIndex(rules, setIndex)
     ? translate('insights.tiebreak')
     : translate(`insights.setName.${rules.sport}`, {number: setIndex + 1});
 }

@@ -3,7 +3,7 @@ import type {Sport} from 'features/scoring';
 import type {Focus} from './focus';
 
 /** Court coordinates: `x` from 0 to 100 across, `y` from 0 (the user's baseline) to 200, with the net at 100. */
-export type CourtPosition = readonly [x: number, y: number];
+type CourtPosition = readonly [x: number, y: number];
 
 type DrillDefinition = {
   sport: Sport;

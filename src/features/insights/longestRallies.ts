@@ -13,7 +13,7 @@ const MAX_TAP_INTERVAL_MS = 120_000;
 /** `value` is the wearer's shot count, or the milliseconds since the previous tap. */
 type MeasuredRally = {rally: RallyRecord; value: number};
 
-export type LongestRallies = {
+type LongestRallies = {
   method: 'shots' | 'taps';
   entries: MeasuredRally[];
 };

@@ -39,7 +39,7 @@ export function getMaxSetCount(rules: MatchRules): number {
   return 2 * getSetsToWin(rules) - 1;
 }
 
-export function isSuperTiebreakEntry(
+export function isSuperTiebreakIndex(
   rules: MatchRules,
   setIndex: number,
 ): boolean {
@@ -87,7 +87,7 @@ function parseSetEntry(
   if (!score) {
     return null;
   }
-  if (isSuperTiebreakEntry(rules, setIndex)) {
+  if (isSuperTiebreakIndex(rules, setIndex)) {
     return {score, isSuperTiebreak: true};
   }
   if (

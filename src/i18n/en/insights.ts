@@ -6,6 +6,7 @@ export const insights = {
     lost: 'Not this time',
     unfinished: 'Unfinished',
   },
+  stoppedAt: 'Stopped at %{score}',
   undoLastPoint: 'Undo last point',
   resume: 'Resume',
   editPlayers: 'Edit players',

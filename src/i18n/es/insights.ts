@@ -8,6 +8,7 @@ export const insights: typeof english = {
     lost: 'Esta vez no',
     unfinished: 'Sin terminar',
   },
+  stoppedAt: 'Interrumpido con %{score}',
   undoLastPoint: 'Deshacer el último punto',
   resume: 'Reanudar',
   editPlayers: 'Jugadores',

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {launchApp, pressControl, typeText} from 'test/app/launchApp';
+import {advanceClock} from 'test/app/liveScore';
 
 const launchAddResult = () => launchApp({initialRoute: {name: 'AddResult'}});
 
@@ -38,12 +39,21 @@ test('an impossible score is refused with the reason', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a failed write is reported and keeps the typed score', async () => {
+  const {databaseFiles} = await launchAddResult();
+  await pressControl('Pickleball', 'radio');
+  await typeScore('Game 1', '11', '7');
+  databaseFiles.isDiskFull = true;
+
+  await pressControl('Save result');
+
+  expect(await screen.findByText(/^That wasn’t saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Game 1: Us')).toHaveDisplayValue('11');
+});
+
 describe('on 6 January 2027', () => {
   beforeEach(() => {
-    const offsetMs = new Date(2027, 0, 6, 12).getTime() - performance.now();
-    jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => Math.round(offsetMs + performance.now()));
+    advanceClock(new Date(2027, 0, 6, 12).getTime() - Date.now());
   });
 
   test('the result is stored on the picked day', async () => {

@@ -1,5 +1,5 @@
 import {
-  isSuperTiebreakEntry,
+  isSuperTiebreakIndex,
   type EntryError,
   type SetEntry,
 } from 'features/insights';
@@ -22,7 +22,7 @@ export function formatEntryError(
       points: rules.gameTo,
     });
   }
-  return isSuperTiebreakEntry(rules, error.setIndex)
+  return isSuperTiebreakIndex(rules, error.setIndex)
     ? translate('insights.addResult.error.impossibleSuperTiebreak', {score})
     : translate('insights.addResult.error.impossibleSet', {
         score,

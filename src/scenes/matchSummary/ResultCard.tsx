@@ -6,8 +6,9 @@ import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {ScoreTable} from 'components/ScoreTable';
 import {Text} from 'components/Text';
-import {getMatchDuration} from 'features/matches';
+import {getMatchDuration, getMatchState} from 'features/matches';
 import {formatDay, formatDuration, joinDetails, translate} from 'i18n';
+import {formatRunningScore} from 'i18n/insightText';
 import {colors, gradients} from 'theme/tokens';
 
 import {formatHeadline} from './summaryText';
@@ -40,6 +41,13 @@ export function ResultCard({summary}: {summary: Summary}): ReactElement {
         </Text>
       </View>
       <ScoreTable teamNames={teamNames} sets={overview.sets} />
+      {overview.winner === null && (
+        <Text variant="caption" tone="secondary">
+          {translate('insights.stoppedAt', {
+            score: formatRunningScore(getMatchState(match)),
+          })}
+        </Text>
+      )}
     </Card>
   );
 }

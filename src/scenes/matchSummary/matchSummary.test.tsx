@@ -183,6 +183,12 @@ test('resuming an unfinished match keeps every point', async () => {
   expect(readPoints()).toBe('30-15');
 });
 
+test('an unfinished match shows the score at which it stopped', async () => {
+  const match = buildWonMatch(10, {winners: 'AAAA AAB'});
+  await launchSummary([abandonMatch(match, Date.now())]);
+  expect(screen.getByText('Stopped at 1-0 · 30-15')).toBeOnTheScreen();
+});
+
 test('undo is not offered an hour after the match', async () => {
   await launchSummary([buildWonMatch(24 + 61)]);
   expect(queryUndoButton()).toBeNull();
@@ -202,6 +208,18 @@ test('the coach states its minimum sample for a short match', async () => {
   expect(
     screen.getByText('The coach needs at least 20 points. This match had 3.'),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  [['Edit players'], 'Edit players'],
+  [['Story'], 'Story'],
+  [['Share', /^Post to a crew/], 'Post to crew'],
+])('pressing %p opens the scene titled %s', async (buttonNames, title) => {
+  await launchSummary([buildWonMatch()]);
+  for (const name of buttonNames) {
+    await pressControl(name);
+  }
+  expect(await screen.findByRole('heading', {name: title})).toBeOnTheScreen();
 });
 
 test('deleting the match removes it after a confirmation', async () => {
