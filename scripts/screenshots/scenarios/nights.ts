@@ -28,13 +28,13 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'No nights yet');
       await captureState('history');
       await clickControl(page, 'New night');
-      await clickControl(page, 'Generate rounds');
-      await captureState('setup');
       await pasteList(page, GROUP_CHAT_LIST);
       await captureState('list');
       await clickControl(page, 'Add 14 players');
-      await clickControl(page, 'Increase: Rounds');
       await captureState('setup-locked');
+      await clickControl(page, 'Increase: Rounds');
+      await clickControl(page, '21', 'radio');
+      await captureState('setup-unequal');
     },
   },
   {
@@ -44,6 +44,7 @@ export const scenarios: Scenario[] = [
     route: {name: 'EventSetup'},
     async run(page, captureState) {
       await waitForText(page, 'Same players and settings');
+      await clickControl(page, 'Generate rounds');
       await captureState('setup');
       await pasteList(page, GROUP_CHAT_LIST);
       await clickControl(page, 'Add 14 players');

@@ -32,7 +32,7 @@ export function NameChip({
       onPress={onPress}
       className={clsx(
         'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border border-controlBorder pr-3 active:opacity-60',
-        isAdded ? 'bg-controlBorder pl-2' : 'border-dashed pl-3',
+        isAdded ? 'bg-controlBorder pl-2' : 'bg-surface pl-3',
       )}>
       {isAdded ? (
         <Avatar name={name} isMe={isMe} size={26} />

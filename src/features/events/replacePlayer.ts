@@ -1,6 +1,6 @@
 import type {EventState, Pair, Pairing} from './schemas';
 
-/** Gives the roster entry, schedule and results of `fromId` to `toId`. */
+/** Gives the roster entry, schedule and results of `fromId` to `toId`, who must not be on the roster. */
 export function replaceEventPlayer(
   {event, games}: EventState,
   fromId: string,
@@ -17,13 +17,13 @@ export function replaceEventPlayer(
     pairA: replaceInPair(game.pairA),
     pairB: replaceInPair(game.pairB),
   });
-  const hasBothPlayers = event.roster.some(entry => entry.playerId === toId);
   return {
     event: {
       ...event,
-      roster: event.roster
-        .filter(entry => !hasBothPlayers || entry.playerId !== fromId)
-        .map(entry => ({...entry, playerId: replaceId(entry.playerId)})),
+      roster: event.roster.map(entry => ({
+        ...entry,
+        playerId: replaceId(entry.playerId),
+      })),
       rounds: event.rounds.map(round => ({
         games: round.games.map(replaceInGame),
         restingIds: round.restingIds.map(replaceId),

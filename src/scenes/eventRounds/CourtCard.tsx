@@ -89,7 +89,7 @@ function ScoreButton({
         points,
       })}
       onPress={() => viewModel.openSheet({type: 'score', game, team})}
-      className="h-14 w-14 items-center justify-center rounded-md border border-controlBorder bg-surface active:opacity-60">
+      className="min-h-14 min-w-14 items-center justify-center px-1 rounded-md border border-controlBorder bg-surface active:opacity-60">
       <Text
         variant="title"
         tone={isGameStarted(game) ? 'primary' : 'muted'}

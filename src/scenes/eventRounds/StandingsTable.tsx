@@ -20,7 +20,12 @@ import type {EventRoundsViewModel} from './useEventRoundsViewModel';
 
 const RANKINGS = ['total', 'perGame'] as const;
 
-/** On a narrower window the names need the avatars' space. */
+const CELL_WIDTH = 42;
+
+/** Beyond it, four columns leave no space for a name. */
+const MAX_FONT_SCALE = 1.3;
+
+/** On a narrower window, or with larger text, the names need the avatars' space. */
 const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 type CellProps = {
@@ -40,13 +45,14 @@ function Cell({
   variant = 'body',
   tone = 'secondary',
 }: CellProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <Text
       variant={variant}
       tone={tone}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
-      className="w-10 text-right">
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className="pl-1.5 text-right"
+      style={{minWidth: CELL_WIDTH * fontScale}}>
       {text}
     </Text>
   );
@@ -60,7 +66,8 @@ function StandingRowContent({
 }: StandingRowProps): ReactElement {
   const {playerId, rank, points, playedCount, wonCount} = standing;
   const name = usePlayerNames().getPlayerName(playerId);
-  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH;
+  const {width, fontScale} = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const average = formatNumber(getPointsPerGame(standing), 1);
   const statusText =
     status !== 'active' && translate(`events.roster.status.${status}`);
@@ -84,8 +91,8 @@ function StandingRowContent({
       <Text
         variant="bodyStrong"
         tone={rank === 1 && playedCount > 0 ? 'highlight' : 'secondary'}
-        maxFontSizeMultiplier={1.15}
-        className="w-6">
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="min-w-6 pr-1">
         {playedCount > 0 ? rank : '–'}
       </Text>
       {hasAvatar && (
@@ -95,11 +102,14 @@ function StandingRowContent({
         <Text
           variant="bodyStrong"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {name}
         </Text>
         {statusText && (
-          <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="footnote"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {statusText}
           </Text>
         )}
@@ -137,7 +147,7 @@ export function StandingsTable({
             variant="label"
             tone="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="flex-1">
             {translate('events.standings.title')}
           </Text>

@@ -46,9 +46,9 @@ export function PodiumPoster({
         {viewModel.details}
       </FixedText>
       <PodiumSteps steps={viewModel.steps} isAnimated={false} scale={0.76} />
-      <View className="-mx-2 flex-row flex-wrap py-2">
+      <View className="-mx-3 flex-row flex-wrap py-2">
         {otherPlayers.map(({playerId, rank, name, score}) => (
-          <View key={playerId} className="w-1/2 flex-row gap-1.5 px-2 py-1">
+          <View key={playerId} className="w-1/2 flex-row gap-1.5 px-3 py-1">
             <FixedText size={11} color={colors.textSecondary}>
               {rank}
             </FixedText>

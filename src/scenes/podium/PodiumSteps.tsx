@@ -86,7 +86,7 @@ function Step({
         </FixedText>
         <View
           className="mt-1 items-center self-stretch overflow-hidden rounded-t-lg"
-          style={{height: height * scale}}>
+          style={{height: Math.round(height * scale)}}>
           <GradientFill
             colors={[color, `${color}B3`, `${color}14`]}
             direction="vertical"

@@ -1,3 +1,4 @@
+import {selectPlayersById} from 'data/redux/players/selectors';
 import {findOrCreatePlayers} from 'data/redux/players/thunks';
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppThunk} from 'data/redux/types';
@@ -10,7 +11,7 @@ import {
   type EventChange,
   type EventRecords,
 } from 'features/events';
-import {normalizeName} from 'features/players';
+import {getNameKey, MY_PLAYER_ID, normalizeName} from 'features/players';
 import {getEventRecord} from 'repositories/eventQueries';
 import {deleteEventRecords, saveEventRecords} from 'repositories/events';
 import {createRandomId, createRandomSeed} from 'services/random';
@@ -33,6 +34,11 @@ export function startDraftEvent(
     const draft = getState().eventDraft;
     const {courtCount, roundCount} = getDraftPlan(draft);
     const players = await dispatch(findOrCreatePlayers(draft.playerNames));
+    // People may hold a namesake from before the user entered their own name.
+    const myName = selectPlayersById(getState()).get(MY_PLAYER_ID)?.name ?? '';
+    const playerIds = players.map(({id, name}) =>
+      getNameKey(name) === getNameKey(myName) ? MY_PLAYER_ID : id,
+    );
     const state = createEvent(
       {
         id: createRandomId(),
@@ -45,7 +51,7 @@ export function startDraftEvent(
         seed: createRandomSeed(),
         createdAt: Date.now(),
       },
-      players.map(player => player.id),
+      playerIds,
     );
     await database.runTransaction(transaction =>
       saveEventRecords(transaction, state),
@@ -56,7 +62,7 @@ export function startDraftEvent(
   };
 }
 
-/** Resolves with whether other queries are affected, which a point within a game never does. */
+/** Resolves with whether other queries are affected, which a point within a running game is not. */
 function writeRecords(
   eventId: string,
   records: EventRecords,
