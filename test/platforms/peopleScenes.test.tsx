@@ -139,3 +139,18 @@ test('a merge of players who share a match is refused with the reason', async ()
     await screen.findByText(/^Leo and Tom were both in a match on .*2027/),
   ).toBeOnTheScreen();
 });
+
+test('a merge changes the player of a running night', async () => {
+  await launchWithPeople(
+    {name: 'Tabs'},
+    {write: transaction => saveNight(transaction, {status: 'running'})},
+  );
+  await pressControl('People', 'tab');
+
+  await mergeLeoInto('Ana');
+  await pressControl('Home', 'tab');
+  await pressControl(/Friday Americano/);
+
+  expect(await screen.findAllByText('Ana')).not.toHaveLength(0);
+  expect(screen.queryByText(/Leo$/)).toBeNull();
+});

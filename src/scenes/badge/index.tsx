@@ -19,7 +19,14 @@ import {useRouteParams, useStackNavigation} from 'scenes/navigation/routes';
 import {BadgePoster, POSTER_SIZE} from './BadgePoster';
 
 const MAX_POSTER_WIDTH = 400;
-const SCREEN_PADDING = 16;
+/** The scene's padding and the poster's border, on both sides. */
+const POSTER_MARGIN = 34;
+
+/** A multiple of 4 gives the 4:5 poster a whole height, so its export has no partly drawn row. */
+function getPosterWidth(windowWidth: number): number {
+  const maxWidth = Math.min(MAX_POSTER_WIDTH, windowWidth - POSTER_MARGIN);
+  return 4 * Math.floor(maxWidth / 4);
+}
 
 function LockedBadge({badge}: {badge: Badge}): ReactElement {
   const {name, goal, status} = useBadgeTexts(badge);
@@ -75,7 +82,7 @@ function UnlockedBadgeScreen({badge}: {badge: Badge}): ReactElement {
           <BadgePoster
             ref={viewRef}
             badge={badge}
-            width={Math.min(MAX_POSTER_WIDTH, windowWidth - 2 * SCREEN_PADDING)}
+            width={getPosterWidth(windowWidth)}
           />
         </View>
         {matchId !== null && (

@@ -8,13 +8,14 @@ import {
   type LngLat,
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
-import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
+import {memo, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {listGridLines, MAX_ZOOM, type Coordinates} from 'features/courts';
 
 import type {MapProvider, MapViewProps} from '.';
 import {getCountryOutlines, OUTLINE_MAP_PAINT} from './countryOutlines';
+import {useCameraMove} from './useCameraMove';
 
 /** It names no tile, glyph or sprite server, so the map makes no request. */
 const MAP_STYLE: StyleSpecification = {
@@ -59,19 +60,15 @@ function OutlineMapView({
   onCameraChange,
 }: MapViewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
-  const appliedCameraRef = useRef(targetCamera);
   const [gridCamera, setGridCamera] = useState(targetCamera);
 
-  useEffect(() => {
-    if (appliedCameraRef.current !== targetCamera) {
-      appliedCameraRef.current = targetCamera;
-      cameraRef.current?.easeTo({
-        center: getLngLat(targetCamera.center),
-        zoom: targetCamera.zoom,
-        duration: moveDurationMs,
-      });
-    }
-  }, [moveDurationMs, targetCamera]);
+  useCameraMove(targetCamera, () =>
+    cameraRef.current?.easeTo({
+      center: getLngLat(targetCamera.center),
+      zoom: targetCamera.zoom,
+      duration: moveDurationMs,
+    }),
+  );
 
   return (
     <Map

@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import NativeMapView, {Marker, type Region} from 'react-native-maps';
 
 import {
@@ -9,6 +9,7 @@ import {
 } from 'features/courts';
 
 import type {MapProvider, MapViewProps} from '.';
+import {useCameraMove} from './useCameraMove';
 
 function getRegion(camera: MapCamera, size: MapSize): Region {
   const [west, south, east, north] = getMapBounds(camera, size);
@@ -28,17 +29,13 @@ function AppleMapView({
   onCameraChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
-  const appliedCameraRef = useRef(targetCamera);
 
-  useEffect(() => {
-    if (appliedCameraRef.current !== targetCamera) {
-      appliedCameraRef.current = targetCamera;
-      mapRef.current?.animateToRegion(
-        getRegion(targetCamera, size),
-        moveDurationMs,
-      );
-    }
-  }, [moveDurationMs, size, targetCamera]);
+  useCameraMove(targetCamera, () =>
+    mapRef.current?.animateToRegion(
+      getRegion(targetCamera, size),
+      moveDurationMs,
+    ),
+  );
 
   return (
     <NativeMapView

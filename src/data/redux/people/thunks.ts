@@ -1,3 +1,4 @@
+import {saveUnsavedRecords} from 'data/redux/events/thunks';
 import {setLiveMatch} from 'data/redux/liveMatch/slice';
 import {selectPlayersById} from 'data/redux/players/selectors';
 import {reloadPlayers} from 'data/redux/players/thunks';
@@ -35,6 +36,11 @@ export function mergePlayers(
   toId: string,
 ): AppThunk<Promise<MergeConflict | null>> {
   return async (dispatch, getState, {database}) => {
+    // A later save of a running event's records would bring `fromId` back.
+    await dispatch(saveUnsavedRecords());
+    if (getState().runningEvent.hasSaveFailed) {
+      throw new Error('runningEvent has records that could not be saved');
+    }
     const conflict = await database.runTransaction(transaction =>
       mergePlayerRecords(transaction, fromId, toId),
     );
