@@ -6,6 +6,8 @@ import path from 'node:path';
 import postcss from 'postcss';
 import tailwindcss from 'tailwindcss';
 
+import {fontSizes} from 'theme/tokens';
+
 const PROJECT_ROOT = path.join(__dirname, '..', '..');
 
 export type PreviewServer = {url: string; closeServer(): Promise<void>};
@@ -14,13 +16,23 @@ function resolveProjectPath(relativePath: string): string {
   return path.join(PROJECT_ROOT, relativePath);
 }
 
+/** A browser has no `maxFontSizeMultiplier`, so CSS applies each size's limit. */
+function createTextScaleLimits(): string {
+  return Object.entries(fontSizes)
+    .map(([name, {size, lineHeight, maxScale}]) => {
+      const scale = `min(1rem / 16, ${maxScale}px)`;
+      return `.text-${name} {font-size: calc(${size} * ${scale}); line-height: calc(${lineHeight} * ${scale});}`;
+    })
+    .join('\n');
+}
+
 async function compileTailwind(): Promise<string> {
   const plugin = tailwindcss(resolveProjectPath('tailwind.config.js'));
   const result = await postcss([plugin]).process(
     '@tailwind base; @tailwind utilities;',
     {from: undefined},
   );
-  return result.css;
+  return result.css + createTextScaleLimits();
 }
 
 function createPageRouter(crewServerUrl: string): express.Express {

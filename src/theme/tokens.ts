@@ -40,7 +40,7 @@ export const gradients = {
   paywall: ['#4A0A0D', '#120405', colors.background],
   story: ['#C91D24', '#6B0C11', '#160405'],
   photoScrim: ['#00000059', '#00000000', '#00000066', '#000000D9'],
-  fadeOut: ['#05050566', '#050505E6', colors.background],
+  fadeOut: ['#05050500', '#05050599', colors.background],
 } as const;
 
 export const shadows = {
@@ -78,14 +78,15 @@ export const fontFamilies = {
   black: 'Nunito-Black',
 } as const;
 
+/** `maxScale` limits the system text size: large type needs to grow less than body text. */
 export const fontSizes = {
-  xs: {size: 11, lineHeight: 15},
-  sm: {size: 13, lineHeight: 18},
-  base: {size: 15, lineHeight: 21},
-  lg: {size: 18, lineHeight: 24},
-  xl: {size: 22, lineHeight: 30},
-  '2xl': {size: 28, lineHeight: 36},
-  '3xl': {size: 34, lineHeight: 42},
+  xs: {size: 11, lineHeight: 15, maxScale: 2},
+  sm: {size: 13, lineHeight: 18, maxScale: 2},
+  base: {size: 15, lineHeight: 21, maxScale: 2},
+  lg: {size: 18, lineHeight: 24, maxScale: 1.5},
+  xl: {size: 22, lineHeight: 30, maxScale: 1.4},
+  '2xl': {size: 28, lineHeight: 36, maxScale: 1.3},
+  '3xl': {size: 34, lineHeight: 42, maxScale: 1.2},
 } as const;
 
 /** `tablet` and `wide` are window widths; `short` is a window height. */

@@ -27,12 +27,12 @@ export function LockedPreview({
     <View>
       <View
         aria-hidden
-        className="max-h-44 overflow-hidden"
+        className="max-h-56 overflow-hidden"
         style={{pointerEvents: 'none'}}>
         <View className="gap-3">{children}</View>
         <GradientFill colors={gradients.fadeOut} direction="vertical" />
       </View>
-      <View className="-mt-6 items-center gap-2 px-2">
+      <View className="-mt-3 items-center gap-2 px-2">
         <Tag label={translate('common.pro')} />
         <Text role="heading" variant="figure" className="text-center">
           {title}

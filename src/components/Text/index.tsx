@@ -2,18 +2,23 @@ import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeProps} from 'react-native';
 
-const VARIANT_CLASSES = {
-  display: 'font-black text-3xl',
-  title: 'font-black text-2xl',
-  figure: 'font-black text-xl',
-  heading: 'font-extrabold text-lg',
-  bodyStrong: 'font-bold text-base',
-  body: 'font-regular text-base',
-  captionStrong: 'font-bold text-sm',
-  caption: 'font-regular text-sm',
-  label: 'font-extrabold text-xs uppercase tracking-widest',
-  footnoteStrong: 'font-bold text-xs',
-  footnote: 'font-regular text-xs',
+import {fontSizes} from 'theme/tokens';
+
+const VARIANTS = {
+  display: {classes: 'font-black text-3xl', font: fontSizes['3xl']},
+  title: {classes: 'font-black text-2xl', font: fontSizes['2xl']},
+  figure: {classes: 'font-black text-xl', font: fontSizes.xl},
+  heading: {classes: 'font-extrabold text-lg', font: fontSizes.lg},
+  bodyStrong: {classes: 'font-bold text-base', font: fontSizes.base},
+  body: {classes: 'font-regular text-base', font: fontSizes.base},
+  captionStrong: {classes: 'font-bold text-sm', font: fontSizes.sm},
+  caption: {classes: 'font-regular text-sm', font: fontSizes.sm},
+  label: {
+    classes: 'font-extrabold text-xs uppercase tracking-widest',
+    font: fontSizes.xs,
+  },
+  footnoteStrong: {classes: 'font-bold text-xs', font: fontSizes.xs},
+  footnote: {classes: 'font-regular text-xs', font: fontSizes.xs},
 };
 
 const TONE_CLASSES = {
@@ -29,7 +34,7 @@ const TONE_CLASSES = {
 };
 
 export type TextTone = keyof typeof TONE_CLASSES;
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+export type TextVariant = keyof typeof VARIANTS;
 
 type TextProps = NativeProps & {variant?: TextVariant; tone?: TextTone};
 
@@ -42,8 +47,8 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+      maxFontSizeMultiplier={VARIANTS[variant].font.maxScale}
+      className={clsx(VARIANTS[variant].classes, TONE_CLASSES[tone], className)}
       {...props}
     />
   );
