@@ -1,18 +1,26 @@
-import {createElement, useEffect, type ElementType} from 'react';
+import {useEffect, type ElementType} from 'react';
+import {jsx} from 'react/jsx-runtime';
 
 import type {MapProvider, MapViewProps} from 'services/map';
 
-/** A host component by name, because tests in plain Node load this file and cannot import React Native. */
+// Tests in plain Node load this file and cannot import React Native. It therefore names the host
+// component, and avoids JSX and `createElement`, which NativeWind's Babel preset redirects to its runtime.
 const HOST_VIEW = 'View' as ElementType;
 
 /** Lists the markers as buttons, and reaches each target camera at once. */
 function FakeMapView({targetCamera, markers, onCameraChange}: MapViewProps) {
   useEffect(() => onCameraChange(targetCamera), [onCameraChange, targetCamera]);
   return markers.map(({id, label, content, onPress}) =>
-    createElement(
+    jsx(
       HOST_VIEW,
-      {key: id, accessible: true, role: 'button', 'aria-label': label, onPress},
-      content,
+      {
+        accessible: true,
+        role: 'button',
+        'aria-label': label,
+        onPress,
+        children: content,
+      },
+      id,
     ),
   );
 }

@@ -6,12 +6,7 @@ export type MapCamera = {center: Coordinates; zoom: number};
 export type MapSize = {width: number; height: number};
 
 /** West and east exceed ±180 when the map shows the antimeridian. */
-export type MapBounds = [
-  west: number,
-  south: number,
-  east: number,
-  north: number,
-];
+type MapBounds = [west: number, south: number, east: number, north: number];
 
 /** A position in the Web Mercator world, from 0 to 1 on both axes, with y pointing south. */
 type WorldPoint = {x: number; y: number};

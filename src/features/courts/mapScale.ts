@@ -13,7 +13,7 @@ const GRID_CELL_SIZE = 48;
 
 const UNIT_METERS = {km: 1000, m: 1, mi: 1609.344, ft: 0.3048};
 
-export type MapScale = {
+type MapScale = {
   distance: number;
   unit: keyof typeof UNIT_METERS;
   /** The length of `distance` on the map, in points. */
