@@ -1,8 +1,7 @@
 import {useRef, useState, type ReactElement} from 'react';
 
-/** In dp. The frame enlarges it, since a watch is held closer than a monitor. */
-const SCREEN_SIZE = 204;
-const ZOOM = 1.25;
+/** A large Wear OS screen, in dp. */
+const SCREEN_SIZE = 227;
 
 const SWITCHES = [
   {id: 'watchShape', label: 'Square screen', options: ['round', 'square']},
@@ -33,7 +32,6 @@ export function WatchFrame(): ReactElement {
           boxSizing: 'content-box',
           width: SCREEN_SIZE,
           height: SCREEN_SIZE,
-          zoom: ZOOM,
           border: '8px solid #111',
           borderRadius: choices.watchShape === 'square' ? 24 : '50%',
         }}

@@ -8,6 +8,8 @@ import {
 } from './preview';
 import {openWatchPage} from './watch';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 let browser;
 beforeAll(async () => (browser = await launchBrowser()));
 afterAll(() => browser.close());
@@ -28,17 +30,15 @@ test('a match finished on the watch out of range reaches the phone with its hear
   await setPreviewChoice(phone, 'watch', 'out of range');
   await clickRallies(watch, 'BB AA AAAAAAAA');
   await waitForText(watch, 'Saved on watch');
+  await watch.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await clickControl(watch, 'Done');
-  await waitForText(watch, '1 match waiting for phone');
+  await waitForText(watch, '1 match to send');
   await waitForText(phone, 'Watch disconnected – last score shown');
   await waitForText(phone, '3-0-2');
   await setPreviewChoice(phone, 'watch', 'in range');
 
   await waitForText(phone, 'Match summary');
-  await phone
-    .getByLabel(/^Us against Them: 11-1/)
-    .first()
-    .waitFor();
+  await phone.getByRole('group', {name: 'Us against Them: 11-1'}).waitFor();
   await waitForText(phone, /^Average \d+ · peak \d+ bpm$/);
   await waitForText(phone, /^[1-9]\d* shots?$/);
   expect(problems).toEqual([]);

@@ -1,6 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
-import {advanceClock} from 'test/app/liveScore';
+import {MATCH_START} from 'test/builders/matches';
 import {
   createFakeWatchDisk,
   createFakeWearServices,
@@ -10,6 +10,14 @@ import {createWatchController} from './session/watchController';
 import {WearApp} from './WearApp';
 
 const RALLY_DURATION_MS = 20_000;
+
+beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(MATCH_START);
+});
+
+function advanceClock(durationMs: number) {
+  jest.mocked(Date.now).mockReturnValue(Date.now() + durationMs);
+}
 
 const flushUpdates = () => act(() => new Promise(setImmediate));
 
@@ -51,6 +59,7 @@ async function tapRallies(winners: string) {
 async function winPickleballGame() {
   const services = await startMatch('Sport: Padel');
   await tapRallies('A'.repeat(11));
+  advanceClock(1000);
   return services;
 }
 
@@ -172,6 +181,16 @@ test('undo on the summary resumes the match and its recording', async () => {
   expect(recorder.isRecording()).toBe(true);
 });
 
+test('a double tap on the match point does not leave the summary', async () => {
+  await startMatch('Sport: Padel');
+  await tapRallies('A'.repeat(11));
+
+  advanceClock(150);
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
 test('after 90 s the summary stays, without Undo', async () => {
   const {emitTick} = await winPickleballGame();
 
@@ -188,7 +207,7 @@ test('the start scene counts the matches that wait for the phone', async () => {
 
   await pressButton('Done');
 
-  expect(screen.getByText('1 match waiting for phone')).toBeOnTheScreen();
+  expect(screen.getByText('1 match to send')).toBeOnTheScreen();
 });
 
 test('before the phone has sent a language, the language of the watch applies', async () => {

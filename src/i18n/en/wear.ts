@@ -7,8 +7,8 @@ export const wear = {
   retry: 'Try again',
   incompatible: 'Update both Rallycall apps',
   waitingMatches: {
-    one: '1 match waiting for phone',
-    other: '%{count} matches waiting for phone',
+    one: '1 match to send',
+    other: '%{count} matches to send',
   },
   options: {
     title: 'Options',

@@ -21,9 +21,9 @@ const OUTCOME_COLORS = {
 const MAX_LARGE_SCORE_LENGTH = 8;
 
 export function SummaryScene({match}: {match: Match}): ReactElement {
-  const {controller, translate} = useWear();
-  const {outcome, scoreText, figures, isOnPhone, canUndo} =
-    useSummaryViewModel(match);
+  const {translate} = useWear();
+  const viewModel = useSummaryViewModel(match);
+  const {outcome, scoreText, figures, isOnPhone, canUndo} = viewModel;
   return (
     <Page>
       <View style={styles.result}>
@@ -55,7 +55,7 @@ export function SummaryScene({match}: {match: Match}): ReactElement {
           <Pressable
             role="button"
             aria-label={translate('wear.undo')}
-            onPress={controller.undoAction}
+            onPress={viewModel.undoAction}
             style={({pressed}) => [styles.undo, pressed && styles.pressed]}>
             <UndoIcon />
           </Pressable>
@@ -64,7 +64,7 @@ export function SummaryScene({match}: {match: Match}): ReactElement {
           <Chip
             label={translate('wear.done')}
             variant="primary"
-            onPress={controller.leaveSummary}
+            onPress={viewModel.leaveSummary}
           />
         </View>
       </View>

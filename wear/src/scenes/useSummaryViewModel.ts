@@ -4,6 +4,7 @@ import {
   getMatchDuration,
   getMatchOutcome,
   getMatchOverview,
+  isDoubleTap,
   type Match,
   type MatchOutcome,
 } from 'features/matches';
@@ -18,10 +19,12 @@ type SummaryViewModel = {
   isOnPhone: boolean;
   /** False once the undo period is over. */
   canUndo: boolean;
+  undoAction(): void;
+  leaveSummary(): void;
 };
 
 export function useSummaryViewModel(match: Match): SummaryViewModel {
-  const {state, translate} = useWear();
+  const {controller, state, translate} = useWear();
   const {openMatch, outbox} = state.session;
   const {winner, sets} = useMemo(() => getMatchOverview(match), [match]);
   const values = [
@@ -29,6 +32,14 @@ export function useSummaryViewModel(match: Match): SummaryViewModel {
     ['bpm', state.reading.averageBpm],
     ['calories', state.reading.calories],
   ] as const;
+
+  /** The buttons appear under the finger that scored the match point. */
+  function runUnlessDoubleTap(command: () => void): void {
+    if (!winner || !isDoubleTap(match, winner, Date.now())) {
+      command();
+    }
+  }
+
   return {
     outcome: getMatchOutcome(winner),
     scoreText: sets.map(set => formatSetScores([set])).join('  '),
@@ -41,5 +52,7 @@ export function useSummaryViewModel(match: Match): SummaryViewModel {
       ? openMatch.confirmedRevision >= openMatch.revision
       : outbox.every(entry => entry.match.id !== match.id),
     canUndo: openMatch !== null,
+    undoAction: () => runUnlessDoubleTap(controller.undoAction),
+    leaveSummary: () => runUnlessDoubleTap(controller.leaveSummary),
   };
 }

@@ -23,7 +23,7 @@ import {getMatch} from 'repositories/matchQueries';
 import {getPhoneRecord, saveWatchReceipt} from 'repositories/watchReceipts';
 
 import {pickPlayerNames, selectWatchPreferences} from './selectors';
-import {changeWatchState} from './slice';
+import {changeWatchState, selectIsWatchAppInstalled} from './slice';
 
 export function sendToWatch(message: PhoneMessage): AppThunk<void> {
   return (_dispatch, _getState, {services}) =>
@@ -34,6 +34,10 @@ export function sendToWatch(message: PhoneMessage): AppThunk<void> {
 
 export function sendWatchSettings(): AppThunk<void> {
   return (dispatch, getState, {services}) => {
+    // On Android the settings leave the app even when no watch is there to read them.
+    if (!selectIsWatchAppInstalled(getState())) {
+      return;
+    }
     const preferences = selectWatchPreferences(getState());
     const {language} = resolveLocale(
       preferences.language,
