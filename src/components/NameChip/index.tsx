@@ -31,11 +31,11 @@ export function NameChip({
       aria-label={translate(`events.name.${action}Player`, {name})}
       onPress={onPress}
       className={clsx(
-        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border border-controlBorder pr-3 active:opacity-60',
-        isAdded ? 'bg-controlBorder pl-2' : 'bg-surface pl-3',
+        'min-h-11 max-w-full flex-row items-center gap-1 rounded-full border border-controlBorder pr-2.5 active:opacity-60',
+        isAdded ? 'bg-controlBorder pl-1.5' : 'bg-surface pl-2.5',
       )}>
       {isAdded ? (
-        <Avatar name={name} isMe={isMe} size={26} />
+        <Avatar name={name} isMe={isMe} size={24} />
       ) : (
         <Icon icon={Plus} size={15} color={colors.teamA} />
       )}

@@ -6,7 +6,7 @@ import {IconButton} from 'components/IconButton';
 import {NameChip} from 'components/NameChip';
 import {TextField} from 'components/TextField';
 import {selectPlayers} from 'data/redux/players/selectors';
-import {includesName, MAX_PLAYER_COUNT} from 'features/events';
+import {includesName, MAX_PLAYER_COUNT, parsePlayerList} from 'features/events';
 import {
   filterByName,
   findByName,
@@ -25,6 +25,8 @@ type PlayerNameFieldProps = {
   takenNames: readonly string[];
   onChangeText(text: string): void;
   onAdd(name: string): void;
+  /** Receives a text that holds several names. Without it, such a text is refused. */
+  onAddList?(text: string): void;
 };
 
 /** Adds one player after another, typed or picked from People. */
@@ -33,6 +35,7 @@ export function PlayerNameField({
   takenNames,
   onChangeText,
   onAdd,
+  onAddList,
 }: PlayerNameFieldProps): ReactElement {
   const [error, setError] = useState<string | null>(null);
   const players = useAppSelector(selectPlayers).filter(
@@ -65,6 +68,18 @@ export function PlayerNameField({
     }
   }
 
+  function submitText(): void {
+    const isList =
+      !findByName(players, text) && (parsePlayerList(text)?.length ?? 0) > 1;
+    if (!isList) {
+      addName(text);
+    } else if (onAddList) {
+      onAddList(text);
+    } else {
+      setError(translate('events.name.several'));
+    }
+  }
+
   return (
     <View className="gap-2">
       <View className="flex-row items-start gap-2">
@@ -79,7 +94,7 @@ export function PlayerNameField({
               setError(null);
               onChangeText(nextText);
             }}
-            onSubmitEditing={() => addName(text)}
+            onSubmitEditing={submitText}
             submitBehavior="submit"
             autoCapitalize="words"
             autoCorrect={false}
@@ -91,7 +106,7 @@ export function PlayerNameField({
             icon={Plus}
             variant="accent"
             label={translate('events.name.add')}
-            onPress={() => addName(text)}
+            onPress={submitText}
           />
         </View>
       </View>

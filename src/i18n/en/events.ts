@@ -26,6 +26,7 @@ export const events = {
     addPlayer: 'Add %{name}',
     removePlayer: 'Remove %{name}',
     taken: '%{name} is already in. For someone else, add an initial.',
+    several: 'Add one player at a time.',
     full: 'A night takes up to 24 players.',
   },
   setup: {

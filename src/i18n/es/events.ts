@@ -29,6 +29,7 @@ export const events: typeof english = {
     addPlayer: 'Añadir a %{name}',
     removePlayer: 'Quitar a %{name}',
     taken: '%{name} ya está. Si es otra persona, añade una inicial.',
+    several: 'Añade a los jugadores de uno en uno.',
     full: 'Un torneo admite hasta 24 jugadores.',
   },
   setup: {

@@ -18,6 +18,7 @@ import {
 } from './usePlayerListViewModel';
 
 type PlayerListSheetProps = {
+  initialText: string;
   takenNames: readonly string[];
   onConfirm(names: string[]): void;
   onClose(): void;
@@ -63,11 +64,12 @@ function NameRow({
 
 /** Takes a pasted list and shows the names in it for confirmation. */
 export function PlayerListSheet({
+  initialText,
   takenNames,
   onConfirm,
   onClose,
 }: PlayerListSheetProps): ReactElement {
-  const viewModel = usePlayerListViewModel(takenNames);
+  const viewModel = usePlayerListViewModel(initialText, takenNames);
   const {rows, selectedNames} = viewModel;
   const count = selectedNames.length;
   return (

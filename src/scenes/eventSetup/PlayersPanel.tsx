@@ -56,6 +56,7 @@ export function PlayersPanel({
         text={viewModel.nameText}
         takenNames={playerNames}
         onChangeText={viewModel.setNameText}
+        onAddList={() => viewModel.setOpenSheet('list')}
         onAdd={name => viewModel.addPlayers([name])}
       />
       {viewModel.playersError !== null && (

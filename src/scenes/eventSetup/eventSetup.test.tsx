@@ -26,6 +26,13 @@ test('a reserve is added only after being selected', async () => {
   expect(screen.getByLabelText('Remove Zoe')).toBeOnTheScreen();
 });
 
+test('several names in the name field are confirmed as a list', async () => {
+  await launchApp({initialRoute: {name: 'EventSetup'}});
+  await addPlayer('Maya, Leo');
+  await pressControl('Add 2 players');
+  expect(screen.getByLabelText('Remove Leo')).toBeOnTheScreen();
+});
+
 test('a name that is already listed is refused with its cause', async () => {
   await enterList('Ana');
   await addPlayer('ana ');

@@ -52,8 +52,9 @@ export default function EventSetup(): ReactElement {
       />
       {openSheet === 'list' && (
         <PlayerListSheet
+          initialText={viewModel.nameText}
           takenNames={viewModel.draft.playerNames}
-          onConfirm={viewModel.addPlayers}
+          onConfirm={viewModel.addListedPlayers}
           onClose={closeSheet}
         />
       )}

@@ -42,6 +42,8 @@ export type EventSetupViewModel = {
   setNameText(text: string): void;
   changeDraft(changes: Partial<EventDraft>): void;
   addPlayers(names: string[]): void;
+  /** The list starts from the text of the name field, which this clears. */
+  addListedPlayers(names: string[]): void;
   removePlayer(name: string): void;
   addMe(): void;
   addMeAs(name: string): void;
@@ -110,6 +112,10 @@ export function useEventSetupViewModel(): EventSetupViewModel {
     setNameText,
     changeDraft,
     addPlayers,
+    addListedPlayers(names) {
+      setNameText('');
+      addPlayers(names);
+    },
     removePlayer: name =>
       changeDraft({playerNames: playerNames.filter(other => other !== name)}),
     addMe: () => (myName ? addPlayers([myName]) : setOpenSheet('myName')),

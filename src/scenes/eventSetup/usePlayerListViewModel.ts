@@ -22,9 +22,10 @@ type PlayerListViewModel = {
 };
 
 export function usePlayerListViewModel(
+  initialText: string,
   takenNames: readonly string[],
 ): PlayerListViewModel {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   // By name, so that a choice survives an edit of another line.
   const [toggledNames, setToggledNames] = useState<string[]>([]);
   const entries = useMemo(() => parsePlayerList(text), [text]);

@@ -3,7 +3,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
@@ -26,6 +26,10 @@ import {PodiumPoster, POSTER_PIXEL_SIZE} from './PodiumPoster';
 import {PodiumSteps} from './PodiumSteps';
 import {usePodiumViewModel, type PodiumPlayer} from './usePodiumViewModel';
 
+/** Below this window height the steps shrink, so that all three show without scrolling. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+const COMPACT_SCALE = 0.72;
+
 function PlayerRow({player}: {player: PodiumPlayer}): ReactElement {
   return (
     <View accessible className="min-h-11 flex-row items-center gap-2 py-1">
@@ -45,6 +49,7 @@ function PodiumScreen({state}: {state: EventState}): ReactElement {
   const viewModel = usePodiumViewModel(state);
   const {viewRef, isExporting, shareImage, saveImage} =
     useImageExport(POSTER_PIXEL_SIZE);
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
     <View className="flex-1">
       {/* The screen covers the poster, which must be laid out within the window to be captured. */}
@@ -89,14 +94,18 @@ function PodiumScreen({state}: {state: EventState}): ReactElement {
           </View>
           <Text
             role="heading"
-            variant="display"
+            variant={isCompact ? 'figure' : 'display'}
             maxFontSizeMultiplier={1.3}
             className="pt-1 text-center">
             {viewModel.headline}
           </Text>
           <Text className="text-center">{viewModel.details}</Text>
         </View>
-        <PodiumSteps steps={viewModel.steps} isAnimated scale={1} />
+        <PodiumSteps
+          steps={viewModel.steps}
+          isAnimated
+          scale={isCompact ? COMPACT_SCALE : 1}
+        />
         {viewModel.otherPlayers.length > 0 && (
           <Card padding="rows">
             {viewModel.otherPlayers.map(player => (
