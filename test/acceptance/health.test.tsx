@@ -30,8 +30,9 @@ test('acceptance 8: with health denied, the match is in History with a "no worko
 
   await openHistory();
 
+  await screen.findByText('No workout saved: health access is off');
   expect(
-    await screen.findByRole('button', {name: /Pickleball · Today/}),
+    screen.getByRole('button', {name: /Pickleball · Today/}),
   ).toHaveTextContent(/Won.*No workout saved: health access is off/);
   expect(services.health.workouts).toEqual([]);
 });

@@ -13,9 +13,9 @@ export type Packet = {connectionId: string; isFromClient: boolean} & (
 );
 
 /** Carries packets in order to every device on the network. */
-export type PacketBus = Listeners<Packet>;
+type PacketBus = Listeners<Packet>;
 
-export function createPacketBus(): PacketBus {
+function createPacketBus(): PacketBus {
   const {subscribe, emit} = createListeners<Packet>();
   return {subscribe, emit: packet => Promise.resolve(packet).then(emit)};
 }

@@ -5,7 +5,7 @@ import {
   type MotionWindow,
 } from './motionWindow';
 
-export type WindowCutter = {
+type WindowCutter = {
   /** Returns the window that `sample` completes, if any. */
   addSample(sample: MotionSample): MotionWindow | null;
 };
@@ -24,7 +24,7 @@ function hasPeakAtPeakIndex(buffer: readonly MotionSample[]): boolean {
 }
 
 /** The reference for the cutters of both watch apps. Its only state is the last second of samples. */
-export function createWindowCutter(): WindowCutter {
+function createWindowCutter(): WindowCutter {
   let buffer: MotionSample[] = [];
   return {
     addSample(sample) {

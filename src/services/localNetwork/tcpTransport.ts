@@ -25,7 +25,7 @@ type TcpServer = {
 };
 
 /** The part of Node's `net` that react-native-tcp-socket also implements. */
-export type TcpModule = {
+type TcpModule = {
   createServer(onSocket: (socket: TcpSocket) => void): TcpServer;
   createConnection(
     options: {host: string; port: number; connectTimeout: number},

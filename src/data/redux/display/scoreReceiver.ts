@@ -18,7 +18,7 @@ export type ReceiverEvent =
   | {type: 'score'; score: DisplayScore | null}
   | {type: 'disconnect'};
 
-export type ScoreReceiver = {
+type ScoreReceiver = {
   acceptConnection(connection: Connection): void;
   stopReceiver(): void;
 };

@@ -24,7 +24,7 @@ export type SenderStatus =
   | 'expired'
   | RefusalReason;
 
-export type ScoreSender = {
+type ScoreSender = {
   sendScore(score: DisplayScore | null): void;
   stopSender(): void;
 };
