@@ -48,7 +48,7 @@ export function useScoreViewModel({
       playerNames,
       isDoubles: match.setup.teamA.length === 2,
     }),
-    sideText: translate(`wear.side.${serveSide}`),
+    sideText: `· ${translate(`wear.side.${serveSide}`)}`,
     bpm: state.reading.bpm,
     canUndo: match.actions.length > 0,
     isEnding,
