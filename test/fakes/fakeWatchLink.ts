@@ -25,5 +25,3 @@ export function createFakeWatchLink() {
     },
   };
 }
-
-export type FakeWatchLink = ReturnType<typeof createFakeWatchLink>;

@@ -116,5 +116,3 @@ export function createFakeWearServices(disk = createFakeWatchDisk()) {
     } satisfies WearServices),
   };
 }
-
-export type FakeWearServices = ReturnType<typeof createFakeWearServices>;

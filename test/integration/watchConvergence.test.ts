@@ -53,9 +53,24 @@ async function openFailingDatabases() {
   return {databases, setFailingWrite};
 }
 
+function listStoredRevisions({databases}: StepContext) {
+  return databases.database.executeSql<{match_id: string; revision: number}>(
+    'SELECT match_id, revision FROM watch_receipts',
+  );
+}
+
+/** Also checks that the phone never returns to an older revision, which the final result would hide. */
 async function runStep(context: StepContext, name: StepName, choice = 0) {
+  const previousRows = await listStoredRevisions(context);
   await STEPS[name](context, choice);
   await flushPromises();
+  const regressions = (await listStoredRevisions(context)).filter(row =>
+    previousRows.some(
+      previous =>
+        previous.match_id === row.match_id && previous.revision > row.revision,
+    ),
+  );
+  expect(regressions).toEqual([]);
 }
 
 /** The link works again, and the users end whatever is still being played. */
@@ -104,7 +119,11 @@ test(
 
     await fc.assert(
       fc.asyncProperty(faultScheduleArbitrary, async schedule => {
-        await phoneStorage.databases.database.executeSql('DELETE FROM matches');
+        for (const table of ['matches', 'watch_receipts']) {
+          await phoneStorage.databases.database.executeSql(
+            `DELETE FROM ${table}`,
+          );
+        }
         const devices = await createLinkedDevices(phoneStorage.databases, {
           ...createFakeWatchDisk(),
           idCount: (idCount += 100),

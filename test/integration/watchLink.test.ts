@@ -70,6 +70,16 @@ test('a match started on the watch becomes the live match of the phone', async (
   expect(devices.getLiveMatch()).toEqual(devices.getSession().openMatch?.match);
 });
 
+test('a late snapshot does not bring back an undone rally', async () => {
+  await playOnWatch('AB');
+  await devices.watch.controller.undoAction();
+
+  devices.packets.reverse();
+  await devices.deliverAll();
+
+  expect(await readWinners()).toBe('A');
+});
+
 test('a lost handover is repeated', async () => {
   const match = await devices.phone.dispatch(startDraftMatch('watch'));
   await devices.advanceTicks(0);

@@ -5,7 +5,7 @@ import type {Display} from './services';
 import type {WatchController} from './session/watchController';
 import type {WatchState} from './session/watchState';
 
-export type Wear = {
+type Wear = {
   controller: WatchController;
   state: WatchState;
   display: Display;

@@ -19,7 +19,7 @@ export type Delivery = 'immediate' | 'queued' | 'latest';
 /** One transport payload. `key` is the same whenever the same chunk is sent again. */
 export type Frame = {key: string; delivery: Delivery; text: string};
 
-export type DecodeResult<Message> =
+type DecodeResult<Message> =
   | {status: 'complete'; message: Message}
   | {status: 'incomplete' | 'invalid' | 'unsupportedVersion'};
 

@@ -16,7 +16,7 @@ import type {Translate} from '../i18n';
 import {formatLength, formatOtherPlayers} from './matchText';
 
 /** One row of the options. A tap replaces the draft with `nextDraft`. */
-export type DraftOption = {name: string; value: string; nextDraft: MatchDraft};
+type DraftOption = {name: string; value: string; nextDraft: MatchDraft};
 
 type RuleOption = {name: string; value: string; nextRules: MatchRules};
 

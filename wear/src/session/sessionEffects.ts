@@ -15,7 +15,7 @@ const OUTBOX_RETRY_INTERVAL_MS = 60_000;
 /** Until the phone has sent its settings, no motion counts as a shot. */
 const DEFAULT_WRIST: Wrist = {watchArm: 'left', isRacketArm: false};
 
-export type SessionEffects = {
+type SessionEffects = {
   /** Sends what differs from `previous`, and updates the recorder. */
   applyChange(previous: WatchSession): void;
   sendSnapshot(): void;
