@@ -8,11 +8,12 @@ import {avatarColors, colors} from 'theme/tokens';
 type AvatarProps = {name: string; isMe?: boolean; size?: number};
 
 function getAvatarColor(name: string): string {
-  const codePointSum = [...name].reduce(
-    (sum, character) => sum + (character.codePointAt(0) ?? 0),
+  const hash = [...name].reduce(
+    (value, character) =>
+      (value * 31 + (character.codePointAt(0) ?? 0)) % 65_521,
     0,
   );
-  return avatarColors[codePointSum % avatarColors.length];
+  return avatarColors[hash % avatarColors.length];
 }
 
 export function Avatar({

@@ -5,7 +5,7 @@ export const home = {
     evening: '%{weekday} evening',
   },
   greeting: 'Ready, %{name}?',
-  anonymousGreeting: 'Ready to play?',
+  anonymousGreeting: 'Let’s play',
   newMatch: 'New match',
   newMatchHint: 'Padel or pickleball',
   newNight: 'New night',

@@ -21,8 +21,8 @@ export const legal = {
       body: 'Anyone with a working invite link can join and read the crew’s history. Removing a member cuts their access to the server but doesn’t change the crew’s key, and they keep what they already saw. Opening an invite in a browser means trusting our invite page, which loads nothing from elsewhere.',
     },
     location: {
-      title: 'Location and photos',
-      body: 'Your location is read only to pin a court, and is stored with that court. Rallycall sees only the photos you pick, and removes their location before posting them to a crew.',
+      title: 'Location, photos and second screens',
+      body: 'Your location is read only to pin a court, and is stored with that court. Rallycall sees only the photos you pick, and removes their location before posting them to a crew. A second screen receives only names and the score, unencrypted, over your local network.',
     },
     stores: {
       title: 'Purchases and leaderboards',

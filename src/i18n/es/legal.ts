@@ -23,8 +23,8 @@ export const legal: typeof english = {
       body: 'Cualquiera con un enlace de invitación válido puede unirse y leer el historial. Expulsar a alguien corta su acceso al servidor, pero no cambia la clave del grupo, y conserva lo que ya vio. Abrir una invitación en el navegador supone confiar en nuestra página, que no carga nada de terceros.',
     },
     location: {
-      title: 'Ubicación y fotos',
-      body: 'Tu ubicación solo se consulta para situar una pista y se guarda con ella. Rallycall solo ve las fotos que eliges y les quita la ubicación antes de publicarlas en un grupo.',
+      title: 'Ubicación, fotos y segunda pantalla',
+      body: 'Tu ubicación solo se consulta para situar una pista y se guarda con ella. Rallycall solo ve las fotos que eliges y les quita la ubicación antes de publicarlas en un grupo. Una segunda pantalla solo recibe los nombres y el marcador, sin cifrar, por tu red local.',
     },
     stores: {
       title: 'Compras y clasificaciones',
