@@ -8,7 +8,7 @@ import {createFakeServices} from 'test/fakes';
 
 import {flushUpdates, launchApp, pressControl, typeText} from './launchApp';
 
-export const ROUNDS_ROUTE = {
+const ROUNDS_ROUTE = {
   name: 'EventRounds',
   params: {eventId: 'event-1'},
 } as const;

@@ -25,7 +25,7 @@ type EventSettings = Pick<
   | 'createdAt'
 >;
 
-export type RosterError = 'tooFewPlayers' | 'tooManyPlayers';
+type RosterError = 'tooFewPlayers' | 'tooManyPlayers';
 
 function updateEvent(
   state: EventState,

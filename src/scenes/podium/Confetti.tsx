@@ -21,7 +21,7 @@ const PIECE_COLORS = [
 const random = createRandom(4);
 const PIECES = Array.from({length: PIECE_COUNT}, (_item, index) => ({
   leftPercent: (100 * (index + random())) / (PIECE_COUNT + 1),
-  top: 84 * random(),
+  top: 60 * random(),
   fallDistance: 60 + 120 * random(),
   angle: 180 * random(),
   color: PIECE_COLORS[index % PIECE_COLORS.length],

@@ -39,7 +39,7 @@ export function PodiumPoster({
           {viewModel.eventName.toUpperCase()}
         </FixedText>
       </View>
-      <FixedText size={22} numberOfLines={2} style={{textAlign: 'center'}}>
+      <FixedText size={22} numberOfLines={3} style={{textAlign: 'center'}}>
         {viewModel.headline}
       </FixedText>
       <FixedText size={12} weight="regular" style={{textAlign: 'center'}}>
