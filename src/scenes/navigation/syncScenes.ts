@@ -1,7 +1,7 @@
 import type {SceneDefinitions} from './sceneDefinitions';
 
 export type SyncRoutes = {
-  Backup: undefined;
+  Backup: {shouldOpenSave: true} | undefined;
 };
 
 export const syncScenes: SceneDefinitions<SyncRoutes> = {

@@ -1,5 +1,85 @@
-import type {Files} from '.';
+import {
+  CachesDirectoryPath,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
+
+import type {Files, PickedFile} from '.';
+
+function ignoreCancellation(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return null;
+  }
+  throw error;
+}
+
+/** Android's picker returns a content URI, whose size can be unknown until it is copied. */
+async function readPickedFile(
+  uri: string,
+  maxByteCount: number,
+): Promise<PickedFile> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'import'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`Cannot copy the picked file: ${copy.copyError}`);
+  }
+  const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
+  try {
+    if ((await stat(path)).size > maxByteCount) {
+      return {type: 'tooLarge'};
+    }
+    // `readFile` rejects bytes that are not UTF-8.
+    return await readFile(path).then(
+      (text): PickedFile => ({type: 'text', text}),
+      (): PickedFile => ({type: 'notText'}),
+    );
+  } finally {
+    await unlink(path);
+  }
+}
 
 export function createDeviceFiles(): Files {
-  return {};
+  return {
+    async saveFile({name, mimeType, text}) {
+      const path = `${CachesDirectoryPath}/${name}`;
+      await writeFile(path, text);
+      try {
+        const results = await saveDocuments({
+          sourceUris: [encodeURI(`file://${path}`)],
+          fileName: name,
+          mimeType,
+          copy: true,
+        }).catch(ignoreCancellation);
+        if (results?.[0].error) {
+          throw new Error(`Cannot save ${name}: ${results[0].error}`);
+        }
+        return results !== null;
+      } finally {
+        // The file can hold health values and crew keys.
+        await unlink(path);
+      }
+    },
+    async pickFile(maxByteCount) {
+      // Messengers and drives relabel JSON files, so the picker offers every type.
+      const files = await pick().catch(ignoreCancellation);
+      if (!files) {
+        return {type: 'cancelled'};
+      }
+      const [{uri, size}] = files;
+      return (size ?? 0) > maxByteCount
+        ? {type: 'tooLarge'}
+        : readPickedFile(uri, maxByteCount);
+    },
+  };
 }

@@ -1,1 +1,13 @@
-export type Files = object;
+export type TextFile = {name: string; mimeType: string; text: string};
+
+export type PickedFile =
+  | {type: 'text'; text: string}
+  | {type: 'notText' | 'tooLarge' | 'cancelled'};
+
+/** The system's file dialogs. */
+export type Files = {
+  /** Resolves with false when the user cancels. */
+  saveFile(file: TextFile): Promise<boolean>;
+  /** A file above `maxByteCount` is not read. */
+  pickFile(maxByteCount: number): Promise<PickedFile>;
+};

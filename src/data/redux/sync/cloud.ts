@@ -1,0 +1,102 @@
+import type {AppContext} from 'data/redux/types';
+import {
+  createMarkerFileName,
+  findSyncQuestion,
+  isAppFile,
+  isErasureMarker,
+  MARKER_FILE_TEXT,
+  type SyncStatus,
+} from 'features/sync';
+import {
+  getOrCreateDeviceId,
+  getSyncState,
+  updateSyncState,
+} from 'repositories/syncState';
+import {createRandomId} from 'services/random';
+import {SyncStoreError, type SyncStore} from 'services/syncStore';
+
+import {downloadChanges, type DownloadListener} from './download';
+import {uploadChanges} from './upload';
+
+/** Marks the account as this device's, which iCloud offers no other way to recognise. */
+async function linkAccount(
+  {database, services}: AppContext,
+  fileNames: string[],
+): Promise<void> {
+  const markerFileName = createMarkerFileName('joined', createRandomId());
+  await services.syncStore.writeFile(markerFileName, MARKER_FILE_TEXT);
+  await updateSyncState(database, {
+    accountLink: {
+      markerFileName,
+      erasureFileNames: fileNames.filter(isErasureMarker),
+    },
+  });
+}
+
+async function exchangeChanges(
+  context: AppContext,
+  listener: DownloadListener,
+): Promise<SyncStatus> {
+  const {database, services} = context;
+  const {isEnabled, accountLink} = await getSyncState(database);
+  if (!isEnabled) {
+    return 'turnedOff';
+  }
+  const fileNames = await services.syncStore.listFiles();
+  const question = findSyncQuestion(accountLink, fileNames);
+  if (question) {
+    return question;
+  }
+  const deviceId = await getOrCreateDeviceId(database, services.syncStore);
+  // The download comes first, so that a full account can still be restored.
+  const status = await downloadChanges(context, deviceId, fileNames, listener);
+  if (accountLink === null) {
+    await linkAccount(context, fileNames);
+  }
+  await uploadChanges(context, deviceId);
+  if (status !== 'waitingForFiles') {
+    await updateSyncState(database, {lastSyncedAt: Date.now()});
+  }
+  return status;
+}
+
+/** One whole sync. It can stop at any step without loss. Only a local failure or an unknown one rejects. */
+export async function syncWithCloud(
+  context: AppContext,
+  listener: DownloadListener,
+): Promise<SyncStatus> {
+  try {
+    return await exchangeChanges(context, listener);
+  } catch (error) {
+    if (error instanceof SyncStoreError) {
+      return error.failure;
+    }
+    throw error;
+  }
+}
+
+/** Deletes every device's files. The marker makes the other devices ask before they upload again. */
+export async function eraseCloud(syncStore: SyncStore): Promise<void> {
+  const fileNames = (await syncStore.listFiles()).filter(isAppFile);
+  const writeMarker = (): Promise<void> =>
+    syncStore.writeFile(
+      createMarkerFileName('erased', createRandomId()),
+      MARKER_FILE_TEXT,
+    );
+  let isAccountFull = false;
+  try {
+    await writeMarker();
+  } catch (error) {
+    isAccountFull = error instanceof SyncStoreError && error.failure === 'full';
+    if (!isAccountFull) {
+      throw error;
+    }
+  }
+  for (const name of fileNames) {
+    await syncStore.deleteFile(name);
+  }
+  if (isAccountFull) {
+    // Without the marker, the other devices still ask: their own markers are gone.
+    await writeMarker().catch(() => undefined);
+  }
+}

@@ -1,0 +1,101 @@
+import type {Transaction} from 'data/sqlite/database';
+import {
+  decideMerge,
+  mergeMatches,
+  type Entry,
+  type MergeDecision,
+} from 'features/sync';
+import type {SecureStorage} from 'services/secureStorage';
+
+import {getMatch} from './matchQueries';
+import {writeEntryRows} from './syncEntries';
+import {replaceMissingCopy, setCopyFile} from './syncFiles';
+import {
+  getLocalVersions,
+  getRecordType,
+  saveVersion,
+  supersedeVersion,
+} from './syncVersions';
+
+type MatchEntry = Extract<Entry, {type: 'match'}>;
+
+/** A `deferred` entry concerns the live match, and must be merged again once that has ended. */
+type MergeOutcome = 'unchanged' | 'changed' | 'deferred';
+
+/** The score being kept here wins over another device's log, and over its deletion. */
+async function protectLiveMatch(
+  transaction: Transaction,
+  {id, value, version, lineupVersion}: MatchEntry,
+): Promise<void> {
+  await supersedeVersion(transaction, 'matchLog', id, version);
+  if (value === null) {
+    await supersedeVersion(transaction, 'matchLineup', id, lineupVersion);
+  }
+}
+
+async function saveNewerVersions(
+  transaction: Transaction,
+  entry: Entry,
+  {isValueNewer, isLineupNewer}: MergeDecision,
+): Promise<void> {
+  const record = {id: entry.id, isDeleted: entry.value === null};
+  if (isValueNewer) {
+    await saveVersion(
+      transaction,
+      {...record, recordType: getRecordType(entry)},
+      entry.version,
+    );
+  }
+  if (entry.type === 'match' && isLineupNewer) {
+    await saveVersion(
+      transaction,
+      {...record, recordType: 'matchLineup'},
+      entry.lineupVersion,
+    );
+  }
+}
+
+/**
+ * Stores the parts of `entry` that are newer than the local record. `fileName` is
+ * the cloud file that holds it, or null for a backup. Call `claimLocalChanges` first.
+ */
+export async function mergeEntry(
+  transaction: Transaction,
+  secureStorage: SecureStorage,
+  entry: Entry,
+  fileName: string | null,
+): Promise<MergeOutcome> {
+  const decision = decideMerge(
+    await getLocalVersions(transaction, entry),
+    entry,
+  );
+  if (!decision.isValueNewer && !decision.isLineupNewer) {
+    if (decision.isEntryCurrent && fileName !== null) {
+      await replaceMissingCopy(transaction, entry, fileName);
+    }
+    return 'unchanged';
+  }
+
+  let mergedEntry = entry;
+  if (entry.type === 'match') {
+    const localMatch = await getMatch(transaction, entry.id);
+    if (localMatch?.status === 'live') {
+      if (decision.isValueNewer) {
+        await protectLiveMatch(transaction, entry);
+      }
+      return 'deferred';
+    }
+    if (localMatch && entry.value) {
+      const value = mergeMatches(localMatch, entry.value, decision);
+      mergedEntry = {...entry, value};
+    }
+  }
+  await writeEntryRows(transaction, secureStorage, mergedEntry);
+  await saveNewerVersions(transaction, entry, decision);
+  await setCopyFile(
+    transaction,
+    [entry],
+    decision.isEntryCurrent ? fileName : null,
+  );
+  return 'changed';
+}

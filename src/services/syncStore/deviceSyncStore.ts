@@ -1,5 +1,0 @@
-import type {SyncStore} from '.';
-
-export function createDeviceSyncStore(): SyncStore {
-  return {};
-}
