@@ -37,3 +37,17 @@ export function buildSharedNight(rankedRefs: string[]): SharedNight {
     })),
   };
 }
+
+/** The segments of a JPEG around `pixels`, with `comment` as its metadata. It cannot be displayed. */
+export function buildPickedPhoto(pixels = 'pixels', comment = '') {
+  const metadata =
+    comment && `\xff\xfe\0${String.fromCharCode(comment.length + 2)}${comment}`;
+  const file = `\xff\xd8${metadata}\xff\xda\0\x02${pixels}\xff\xd9`;
+  return {
+    uri: 'file:///photo.jpg',
+    mimeType: 'image/jpeg' as const,
+    width: 4,
+    height: 3,
+    base64: Buffer.from(file, 'latin1').toString('base64'),
+  };
+}

@@ -51,6 +51,9 @@ export const scenarios: Scenario[] = [
     sample: 6,
     async run(page, captureState) {
       await joinSampleCrew(page);
+      await page
+        .locator('img[src^="data:image/jpeg"]')
+        .waitFor({state: 'attached'});
       await setPreviewChoice(page, 'network', 'offline');
       await sendMessage(page, 'Court 2 is booked for Sunday at 10.');
       await waitForText(page, 'Pending');

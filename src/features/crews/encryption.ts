@@ -6,8 +6,6 @@ import type {z} from 'zod';
 import type {CrewKey} from './crewAccess';
 
 export const NONCE_BYTE_COUNT = 24;
-/** The nonce and the 16-byte authentication tag. */
-export const ENCRYPTION_OVERHEAD_BYTES = NONCE_BYTE_COUNT + 16;
 
 /** The associated data. A ciphertext that the server moves to another context fails to decrypt. */
 export type CipherContext = {

@@ -4,6 +4,7 @@ export * from './encryption';
 export * from './invite';
 export * from './leaderboard';
 export * from './outbox';
+export * from './photoEncryption';
 export * from './photoMetadata';
 export * from './postContent';
 export * from './serverRecords';

@@ -13,7 +13,7 @@ import {formatMemberName} from 'i18n/crewText';
 import {colors, fontSizes, gradients} from 'theme/tokens';
 
 const RANK_COLORS = [colors.highlight, colors.silver, colors.bronze];
-const COLUMN_WIDTHS = {played: 48, won: 36, points: 46};
+const COLUMN_WIDTHS = {played: 48, won: 38, points: 42};
 const COLUMNS = ['played', 'won', 'points'] as const;
 
 type RowProps = {crew: Crew; row: LeaderboardRow};
@@ -63,13 +63,14 @@ function TableRow({crew, row}: RowProps): ReactElement {
         {rank}
       </FixedText>
       <Avatar name={name} isMe={row.authorRef === crew.myRef} size={28} />
-      <Text
-        variant="bodyStrong"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className="flex-1 pl-2.5">
-        {name}
-      </Text>
+      <View className="flex-1 pl-2.5">
+        <Text
+          variant="bodyStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}>
+          {name}
+        </Text>
+      </View>
       {COLUMNS.map(column => (
         <FixedText
           key={column}

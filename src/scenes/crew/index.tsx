@@ -20,7 +20,7 @@ import {CREW_SECTIONS, useCrewViewModel} from './useCrewViewModel';
 
 function CrewScreen({summary}: {summary: CrewSummary}): ReactElement {
   const {crew} = summary;
-  const {section, setSection, isInviteOpen, setIsInviteOpen} =
+  const {section, setSection, isComposing, isInviteOpen, setIsInviteOpen} =
     useCrewViewModel(summary);
   const openInvite = (): void => setIsInviteOpen(true);
   return (
@@ -37,15 +37,18 @@ function CrewScreen({summary}: {summary: CrewSummary}): ReactElement {
         )
       }>
       <View className="gap-2 px-4 pb-1">
-        <SegmentedControl
-          label={translate('crews.sections.label')}
-          options={CREW_SECTIONS.map(value => ({
-            value,
-            label: translate(`crews.sections.${value}`),
-          }))}
-          value={section}
-          onChange={setSection}
-        />
+        {/* On a small phone, the keyboard leaves room for the feed or for this control. */}
+        {!isComposing && (
+          <SegmentedControl
+            label={translate('crews.sections.label')}
+            options={CREW_SECTIONS.map(value => ({
+              value,
+              label: translate(`crews.sections.${value}`),
+            }))}
+            value={section}
+            onChange={setSection}
+          />
+        )}
         <CrewBanners summary={summary} />
       </View>
       {section === 'feed' && <Feed crew={crew} onInvite={openInvite} />}

@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {markCrewRead} from 'data/redux/crews/postThunks';
 import type {CrewSummary} from 'data/redux/crews/queries';
@@ -13,9 +14,23 @@ type CrewSection = (typeof CREW_SECTIONS)[number];
 type CrewViewModel = {
   section: CrewSection;
   isInviteOpen: boolean;
+  /** True while the keyboard is up over the feed. */
+  isComposing: boolean;
   setSection(section: CrewSection): void;
   setIsInviteOpen(isOpen: boolean): void;
 };
+
+function useIsKeyboardShown(): boolean {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsShown(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isShown;
+}
 
 export function useCrewViewModel({
   crew,
@@ -25,6 +40,7 @@ export function useCrewViewModel({
   const dispatch = useAppDispatch();
   const [section, setSection] = useState<CrewSection>('feed');
   const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const isComposing = useIsKeyboardShown() && section === 'feed';
   const isFeedVisible = useAppSelector(selectVisibleCrewId) === crew.id;
 
   useFocusEffect(
@@ -41,5 +57,5 @@ export function useCrewViewModel({
     }
   }, [dispatch, crew.id, isFeedVisible, unreadCount, lastPost?.id]);
 
-  return {section, isInviteOpen, setSection, setIsInviteOpen};
+  return {section, isInviteOpen, isComposing, setSection, setIsInviteOpen};
 }

@@ -1,4 +1,5 @@
-import {base64, hex} from '@scure/base';
+import {concatBytes} from '@noble/ciphers/utils.js';
+import {hex} from '@scure/base';
 
 import type {AppContext} from 'data/redux/types';
 import type {Transaction} from 'data/sqlite/database';
@@ -11,8 +12,9 @@ import {
 } from 'features/crewProtocol';
 import {
   decryptCrew,
-  encryptBytes,
+  decryptPhotoChunks,
   encryptJson,
+  encryptPhotoChunks,
   NONCE_BYTE_COUNT,
   type CipherContext,
   type Crew,
@@ -36,6 +38,8 @@ export type CrewClient = {
   createInvite(): NewInvite;
   /** Resolves with the `assetRef`. */
   uploadPhoto(mediaId: string, photoBase64: string): Promise<string>;
+  /** Resolves with the photo as base64. */
+  downloadPhoto(mediaId: string, uploaderRef: string): Promise<string>;
   saveSnapshot(transaction: Transaction, snapshot: ServerCrew): Promise<void>;
 };
 
@@ -45,6 +49,20 @@ export function createProtocolId(): string {
 
 export function createSecret(): string {
   return hex.encode(createRandomBytes(32));
+}
+
+function createNonce(): Uint8Array {
+  return createRandomBytes(NONCE_BYTE_COUNT);
+}
+
+/** Returns to the event loop after each chunk: a whole photo would block taps for up to a second. */
+async function collectChunks<Chunk>(chunks: Iterable<Chunk>): Promise<Chunk[]> {
+  const collected: Chunk[] = [];
+  for (const chunk of chunks) {
+    collected.push(chunk);
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+  }
+  return collected;
 }
 
 export function createCrewClient(
@@ -62,8 +80,7 @@ export function createCrewClient(
   ) => {
     const clientId = binding?.clientId ?? createProtocolId();
     const context = {crew, purpose, authorRef, ...binding, clientId};
-    const nonce = createRandomBytes(NONCE_BYTE_COUNT);
-    return {clientId, ciphertext: encryptJson(context, value, nonce)};
+    return {clientId, ciphertext: encryptJson(context, value, createNonce())};
   };
 
   return {
@@ -73,15 +90,25 @@ export function createCrewClient(
       const token = createSecret();
       return {token, encryptedToken: encryptValue('invite', {token})};
     },
-    uploadPhoto: (mediaId, photoBase64) =>
-      api.uploadMedia(
-        mediaId,
-        encryptBytes(
+    async uploadPhoto(mediaId, photoBase64) {
+      const chunks = await collectChunks(
+        encryptPhotoChunks(
           {crew, purpose: 'photo', authorRef, clientId: mediaId},
-          base64.decode(photoBase64),
-          createRandomBytes(NONCE_BYTE_COUNT),
+          photoBase64,
+          createNonce,
         ),
-      ),
+      );
+      return api.uploadMedia(mediaId, concatBytes(...chunks));
+    },
+    async downloadPhoto(mediaId, uploaderRef) {
+      const chunks = await collectChunks(
+        decryptPhotoChunks(
+          {crew, purpose: 'photo', authorRef: uploaderRef, clientId: mediaId},
+          await api.downloadMedia(mediaId),
+        ),
+      );
+      return chunks.join('');
+    },
     saveSnapshot: (transaction, snapshot) =>
       saveCrewDetails(transaction, crew.id, {
         myRef: authorRef,

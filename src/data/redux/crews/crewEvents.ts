@@ -47,6 +47,9 @@ export function handleCrewEvent(event: CrewEvent): AppThunk {
       case 'report.new':
         await dispatch(refreshReports(event.crewId));
         break;
+      case 'member.removed':
+        await dispatch(refreshCrew(event.crewId, event));
+        break;
       default:
         await dispatch(refreshCrew(event.crewId));
     }

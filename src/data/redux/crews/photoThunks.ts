@@ -4,8 +4,7 @@ import {showNotice} from 'data/redux/notice/slice';
 import type {AppThunk} from 'data/redux/types';
 import {CREW_LIMITS} from 'features/crewProtocol';
 import {
-  decryptBytes,
-  ENCRYPTION_OVERHEAD_BYTES,
+  getEncryptedPhotoSize,
   MAX_PHOTO_SIZES,
   stripPhotoMetadata,
   type CrewPhoto,
@@ -16,8 +15,6 @@ import {getMedia, saveMedia} from 'repositories/crewPosts';
 import {getCrew} from 'repositories/crews';
 
 import {getCrewClient} from './crewClient';
-
-const MAX_PHOTO_BYTES = CREW_LIMITS.maxMediaBytes - ENCRYPTION_OVERHEAD_BYTES;
 
 /** Resolves with null when the user cancels, and after a notice when the photo cannot be used. */
 export function pickCrewPhoto(
@@ -30,7 +27,10 @@ export function pickCrewPhoto(
       return null;
     }
     const file = stripPhotoMetadata(base64.decode(picked.base64));
-    if (!file || file.bytes.length > MAX_PHOTO_BYTES) {
+    if (
+      !file ||
+      getEncryptedPhotoSize(file.bytes.length) > CREW_LIMITS.maxMediaBytes
+    ) {
       const key = file ? 'crews.photo.tooLarge' : 'crews.photo.unsupported';
       dispatch(showNotice({text: translate(key), tone: 'error'}));
       return null;
@@ -62,13 +62,8 @@ export function loadCrewPhoto({
     if (!crew) {
       throw new Error(`No crew with crewId ${crewId}`);
     }
-    const {api} = await getCrewClient(context, crew);
-    const photoBase64 = base64.encode(
-      decryptBytes(
-        {crew, purpose: 'photo', authorRef, clientId: mediaId},
-        await api.downloadMedia(mediaId),
-      ),
-    );
+    const client = await getCrewClient(context, crew);
+    const photoBase64 = await client.downloadPhoto(mediaId, authorRef);
     await saveMedia(context.database, crewId, mediaId, photoBase64);
     return photoBase64;
   };

@@ -71,8 +71,14 @@ function saveMembership(crew: Crew, memberships: Membership[]): AppThunk {
   };
 }
 
-/** Downloads one crew's details, missed changes and reports, or records why it has ended. */
-export function refreshCrew(crewId: string): AppThunk {
+/**
+ * Downloads one crew's details, missed changes and reports, or records why it
+ * has ended. The server is not asked about the identity in `departure`.
+ */
+export function refreshCrew(
+  crewId: string,
+  departure?: {authorRef: string; status: EndedStatus},
+): AppThunk {
   return async (dispatch, _getState, {database, services}) => {
     const crew = await getCrew(database, crewId);
     if (!crew) {
@@ -81,6 +87,10 @@ export function refreshCrew(crewId: string): AppThunk {
     const memberships: Membership[] = [];
     let endedStatus: EndedStatus = 'left';
     for (const credentials of await listIdentities(services.secureStorage)) {
+      if (credentials.authorRef === departure?.authorRef) {
+        endedStatus = departure.status;
+        continue;
+      }
       try {
         const api = createCrewApi(services.crewServer, credentials, crewId);
         memberships.push({credentials, snapshot: await api.getCrew()});
