@@ -6,6 +6,7 @@ import {createFakeAppLifecycle} from 'test/fakes/fakeAppLifecycle';
 import {createFakeCrewServer} from 'test/fakes/fakeCrewServer';
 import {createFakeDatabaseFiles} from 'test/fakes/fakeDatabaseFiles';
 import {createFakeKeyValueStorage} from 'test/fakes/fakeKeyValueStorage';
+import {createFakeLinks} from 'test/fakes/fakeLinks';
 import {createFakeNetworkState} from 'test/fakes/fakeNetworkState';
 import {createFakePhotoPicker} from 'test/fakes/fakePhotoPicker';
 import {createFakePushGateway} from 'test/fakes/fakePushGateway';
@@ -34,6 +35,7 @@ export function createCrewServices(serverUrl: string) {
     appLifecycle: createFakeAppLifecycle(),
     databaseFiles: createFakeDatabaseFiles(),
     keyValueStorage: createFakeKeyValueStorage(),
+    links: createFakeLinks(),
     photoPicker: createFakePhotoPicker(),
     pushGateway: createFakePushGateway(),
     secureStorage: createFakeSecureStorage(),

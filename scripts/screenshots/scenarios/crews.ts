@@ -91,6 +91,12 @@ export const scenarios: Scenario[] = [
     controls: {notifications: 'denied'},
     async run(page, captureState) {
       await joinSampleCrew(page);
+      await clickControl(page, /^Noor won/);
+      await captureState('night');
+      await clickControl(page, 'Close');
+      await clickControl(page, 'Photo from María de los Ángeles Fernández');
+      await captureState('photo');
+      await clickControl(page, 'Back');
       await runPreviewAction(page, 'sampleCrewTransfer');
       await clickControl(page, 'Review');
       await captureState('reports');

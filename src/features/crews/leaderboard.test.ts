@@ -70,6 +70,22 @@ test('a match that starts when another ends counts too', () => {
   ).toEqual({ana: 6});
 });
 
+test('a match finished a week later does not absorb the next day’s', () => {
+  const teams = {A: ['ana'], B: [null]};
+  const dayMs = 86_400_000;
+  expect(
+    getPoints([
+      buildPost('ana', {...teams, id: 'a', endedAt: 7 * dayMs}),
+      buildPost('ana', {
+        ...teams,
+        id: 'b',
+        startedAt: dayMs,
+        endedAt: dayMs + 1,
+      }),
+    ]),
+  ).toEqual({ana: 6});
+});
+
 test('two results entered for the same instant both count', () => {
   const options = {A: ['ana'], B: [null], startedAt: 5, endedAt: 5};
   expect(

@@ -8,6 +8,9 @@ export const NIGHT_POINTS = [5, 3, 2, 1];
 
 export const RECENT_PERIOD_DAYS = 30;
 
+/** A match that was resumed days later must not absorb those played in between. */
+const MAX_MATCH_DURATION_MS = 3 * 60 * 60_000;
+
 export type LeaderboardPeriod = 'recent' | 'all';
 
 export type ResultPost = {authorRef: string; result: SharedResult};
@@ -51,20 +54,21 @@ function listNightCredits(result: SharedNight): Credit[] {
 /** Keeps one credit per result id, and one per group of matches that overlap in time. */
 function removeDuplicateCredits(credits: Credit[]): Credit[] {
   const creditedIds = new Set<string>();
-  let lastMatch: SharedMatch | null = null;
+  let lastMatchEndMs = 0;
   return [...credits]
     .sort((first, second) => first.result.startedAt - second.result.startedAt)
     .filter(({result}) => {
       const isOverlapping =
-        result.kind === 'match' &&
-        lastMatch !== null &&
-        result.startedAt < lastMatch.endedAt;
+        result.kind === 'match' && result.startedAt < lastMatchEndMs;
       if (isOverlapping || creditedIds.has(result.id)) {
         return false;
       }
       creditedIds.add(result.id);
       if (result.kind === 'match') {
-        lastMatch = result;
+        lastMatchEndMs = Math.min(
+          result.endedAt,
+          result.startedAt + MAX_MATCH_DURATION_MS,
+        );
       }
       return true;
     });

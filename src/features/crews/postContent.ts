@@ -6,7 +6,7 @@ import {
   teamSchema,
   timestampSchema,
 } from 'features/matches';
-import {nameSchema} from 'features/players';
+import {nameSchema, normalizeName} from 'features/players';
 
 import {PHOTO_TYPES} from './photoMetadata';
 
@@ -19,13 +19,16 @@ const MAX_STANDING_COUNT = 64;
 /** The last instant that a `Date` can hold. */
 const MAX_TIMESTAMP_MS = 8.64e15;
 
+/** A name from another phone, which may not have normalized it. */
+export const remoteNameSchema = nameSchema.overwrite(normalizeName);
+
 const textSchema = z.string().max(MAX_POST_TEXT_LENGTH);
 const dateSchema = timestampSchema.max(MAX_TIMESTAMP_MS);
 const countSchema = z.number().int().nonnegative();
 
 const sharedPlayerSchema = z.object({
   /** Null for a player without a name. */
-  name: nameSchema.nullable(),
+  name: remoteNameSchema.nullable(),
   /** The member whom the author linked to this player. */
   authorRef: recordIdSchema.nullable(),
 });
@@ -47,7 +50,7 @@ const sharedMatchSchema = z.object({
 const sharedNightSchema = z.object({
   kind: z.literal('event'),
   id: recordIdSchema,
-  name: nameSchema,
+  name: remoteNameSchema,
   startedAt: dateSchema,
   /** Best first. */
   standings: z

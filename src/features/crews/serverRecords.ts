@@ -8,7 +8,6 @@ import {
   type ServerPost,
   type ServerReport,
 } from 'features/crewProtocol';
-import {nameSchema} from 'features/players';
 
 import {
   REPORT_REASONS,
@@ -19,12 +18,15 @@ import {
 import type {CrewKey} from './crewAccess';
 import {decryptJson, type CipherContext} from './encryption';
 import {PHOTO_TYPES} from './photoMetadata';
-import {postContentSchema} from './postContent';
+import {postContentSchema, remoteNameSchema} from './postContent';
 
 /** The plaintext of each kind of JSON value. */
 const PLAINTEXT_SCHEMAS = {
-  crew: z.object({name: nameSchema, photoType: z.enum(PHOTO_TYPES).nullable()}),
-  member: z.object({name: nameSchema}),
+  crew: z.object({
+    name: remoteNameSchema,
+    photoType: z.enum(PHOTO_TYPES).nullable(),
+  }),
+  member: z.object({name: remoteNameSchema}),
   invite: z.object({token: secretSchema}),
   post: postContentSchema,
   report: z.object({reason: z.enum(REPORT_REASONS)}),

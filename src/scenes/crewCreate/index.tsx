@@ -4,8 +4,8 @@ import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {translate} from 'i18n';
 import {NameField} from 'scenes/crew/parts/NameField';
-import {PhotoField} from 'scenes/crew/parts/PhotoField';
 import {PrivacyNote} from 'scenes/crew/parts/PrivacyNote';
+import {ProfileFields} from 'scenes/crew/parts/ProfileFields';
 
 import {useCrewCreateViewModel} from './useCrewCreateViewModel';
 
@@ -23,18 +23,7 @@ export default function CrewCreate(): ReactElement {
           onPress={viewModel.submitForm}
         />
       }>
-      <PhotoField
-        crewName={viewModel.name}
-        photo={viewModel.photo}
-        onChange={viewModel.setPhoto}
-      />
-      <NameField
-        label={translate('crews.form.name')}
-        placeholder={translate('crews.form.namePlaceholder')}
-        value={viewModel.name}
-        onChangeText={viewModel.setName}
-        hasSubmitted={entry.hasSubmitted}
-      />
+      <ProfileFields form={viewModel} hasSubmitted={entry.hasSubmitted} />
       <NameField
         label={translate('crews.form.myName')}
         value={entry.memberName}

@@ -4,15 +4,12 @@ import {createCrew, createCrewKey} from 'data/redux/crews/membershipThunks';
 import type {PhotoData} from 'features/crews';
 import {findNameError, normalizeName} from 'features/players';
 import {useAppDispatch} from 'hooks/useStore';
+import type {ProfileForm} from 'scenes/crew/parts/ProfileFields';
 import {useCrewEntry, type CrewEntry} from 'scenes/crew/parts/useCrewEntry';
 import {useRouteParams} from 'scenes/navigation/routes';
 
-type CrewCreateViewModel = {
+type CrewCreateViewModel = ProfileForm & {
   entry: CrewEntry;
-  name: string;
-  photo: PhotoData | null;
-  setName(text: string): void;
-  setPhoto(photo: PhotoData | null): void;
   submitForm(): void;
 };
 

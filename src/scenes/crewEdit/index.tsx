@@ -5,8 +5,7 @@ import {Screen} from 'components/Screen';
 import type {Crew} from 'features/crews';
 import {translate} from 'i18n';
 import {CrewLoader} from 'scenes/crew/parts/CrewLoader';
-import {NameField} from 'scenes/crew/parts/NameField';
-import {PhotoField} from 'scenes/crew/parts/PhotoField';
+import {ProfileFields} from 'scenes/crew/parts/ProfileFields';
 import {useRouteParams} from 'scenes/navigation/routes';
 
 import {useCrewEditViewModel} from './useCrewEditViewModel';
@@ -24,17 +23,7 @@ function CrewEditForm({crew}: {crew: Crew}): ReactElement {
           onPress={viewModel.submitForm}
         />
       }>
-      <PhotoField
-        crewName={viewModel.name}
-        photo={viewModel.photo}
-        onChange={viewModel.setPhoto}
-      />
-      <NameField
-        label={translate('crews.form.name')}
-        value={viewModel.name}
-        onChangeText={viewModel.setName}
-        hasSubmitted
-      />
+      <ProfileFields form={viewModel} hasSubmitted />
     </Screen>
   );
 }

@@ -4,16 +4,13 @@ import {updateCrewProfile} from 'data/redux/crews/managementThunks';
 import type {Crew, PhotoData} from 'features/crews';
 import {findNameError, normalizeName} from 'features/players';
 import {useAppDispatch} from 'hooks/useStore';
+import type {ProfileForm} from 'scenes/crew/parts/ProfileFields';
 import {useCrewCommand} from 'scenes/crew/parts/useCrewCommand';
 import {useCrewPhoto} from 'scenes/crew/parts/useCrewPhoto';
 import {useStackNavigation} from 'scenes/navigation/routes';
 
-type CrewEditViewModel = {
-  name: string;
-  photo: PhotoData | {uri: string | null} | null;
+type CrewEditViewModel = ProfileForm & {
   isBusy: boolean;
-  setName(text: string): void;
-  setPhoto(photo: PhotoData | null): void;
   submitForm(): void;
 };
 

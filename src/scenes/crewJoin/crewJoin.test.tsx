@@ -19,6 +19,19 @@ test('a link received while the app runs opens the invitation', async () => {
   expect(await screen.findByText('Regulars')).toBeOnTheScreen();
 });
 
+test('the link that launched the app does not open again when the language changes', async () => {
+  const services = createServices();
+  services.links.initialUrl = (await createMember('Leo')).link;
+  await launchApp({services});
+  await screen.findByText('Regulars');
+  await pressControl('Back');
+
+  await pressControl('Settings');
+  await pressControl('Español', 'radio');
+
+  expect(screen.getByRole('heading', {name: 'Ajustes'})).toBeOnTheScreen();
+});
+
 test('a link inside a pasted chat message is found', async () => {
   const leo = await createMember('Leo');
   await launchJoinScene();

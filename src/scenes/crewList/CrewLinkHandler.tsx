@@ -1,31 +1,26 @@
 import {useEffect} from 'react';
 
-import {parseInviteLink} from 'features/crewProtocol';
-import {useServices} from 'hooks/useServices';
+import {setOpenRequest} from 'data/redux/crews/slice';
+import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {useStackNavigation} from 'scenes/navigation/routes';
 
 /** Opens the scene for an invite link or a pressed notification, at launch and later. */
 export function CrewLinkHandler(): null {
   const navigation = useStackNavigation();
-  const {links, pushGateway} = useServices();
+  const dispatch = useAppDispatch();
+  const request = useAppSelector(state => state.crews.openRequest);
 
-  useEffect(
-    () =>
-      links.subscribe(link => {
-        if (parseInviteLink(link).status !== 'notInvite') {
-          navigation.navigate('CrewJoin', {link});
-        }
-      }),
-    [links, navigation],
-  );
-
-  useEffect(
-    () =>
-      pushGateway.onMessage(({crewId}) =>
-        navigation.navigate('Crew', {crewId}),
-      ),
-    [pushGateway, navigation],
-  );
+  useEffect(() => {
+    if (!request) {
+      return;
+    }
+    dispatch(setOpenRequest(null));
+    if ('link' in request) {
+      navigation.navigate('CrewJoin', request);
+    } else {
+      navigation.navigate('Crew', request);
+    }
+  }, [dispatch, navigation, request]);
 
   return null;
 }

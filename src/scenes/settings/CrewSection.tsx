@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {Avatar} from 'components/Avatar';
 import {Banner} from 'components/Banner';
@@ -29,10 +29,13 @@ import {translate} from 'i18n';
 const SKELETON_HEIGHTS = [136];
 
 function CrewPreferences({settings}: {settings: CrewSettings}): ReactElement {
-  const {blocks, hiddenCount, isMuted, permission} = settings;
+  const {blocks, hiddenCount, hasCrew, isMuted, permission} = settings;
   const dispatch = useAppDispatch();
   const {links} = useServices();
   const {runCommand} = useCommand();
+  const [hasToggled, setHasToggled] = useState(false);
+  // Android reports a denial before it has asked, which happens with the first crew or this switch.
+  const isDenied = permission === 'denied' && (hasCrew || hasToggled);
   const runThunk = (thunk: AppThunk): Promise<void> =>
     runCommand(() => dispatch(thunk));
   const renderAction = (label: string, thunk: AppThunk): ReactElement => (
@@ -51,7 +54,10 @@ function CrewPreferences({settings}: {settings: CrewSettings}): ReactElement {
           label={translate('crews.settings.notifications')}
           hint={translate('crews.settings.notificationsHint')}
           isOn={!isMuted && permission === 'granted'}
-          onChange={isOn => runThunk(setNotificationsEnabled(isOn))}
+          onChange={async isOn => {
+            await runThunk(setNotificationsEnabled(isOn));
+            setHasToggled(true);
+          }}
         />
         {blocks.length === 0 && (
           <ListRow
@@ -83,7 +89,7 @@ function CrewPreferences({settings}: {settings: CrewSettings}): ReactElement {
           />
         )}
       </Card>
-      {!isMuted && permission === 'denied' && (
+      {!isMuted && isDenied && (
         <Banner
           icon={BellOff}
           text={translate('crews.settings.notificationsDenied')}

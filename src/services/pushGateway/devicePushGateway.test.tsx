@@ -61,6 +61,10 @@ test('escapes markup on Android', async () => {
     id: 'crew',
     title: 'A&#38;B',
     body: '&#60;b&#62;hi',
-    android: {channelId: 'crews', pressAction: {id: 'default'}},
+    android: {
+      channelId: 'crews',
+      smallIcon: 'ic_notification',
+      pressAction: {id: 'default'},
+    },
   });
 });

@@ -63,7 +63,11 @@ export function createDevicePushGateway(): PushGateway {
         id: crewId,
         title: escapeText(title),
         body: escapeText(body),
-        android: {channelId, pressAction: {id: 'default'}},
+        android: {
+          channelId,
+          smallIcon: 'ic_notification',
+          pressAction: {id: 'default'},
+        },
       });
     },
     clearMessages: crewId => notifications.cancelNotification(crewId),

@@ -48,6 +48,7 @@ type FeedPage = {posts: CrewPost[]; nextBeforeId: number | null};
 export type CrewSettings = {
   blocks: Block[];
   hiddenCount: number;
+  hasCrew: boolean;
   isMuted: boolean;
   permission: PushPermission;
 };
@@ -167,10 +168,11 @@ export const {
       queryFn: createQueryFn(async ({database, services}) => ({
         blocks: await listBlocks(database),
         hiddenCount: await countHiddenPosts(database),
+        hasCrew: (await listCrews(database)).length > 0,
         isMuted: await areCrewsMuted(services.keyValueStorage),
         permission: await services.pushGateway.getPermission(),
       })),
-      providesTags: ['posts'],
+      providesTags: ['crews', 'posts'],
     }),
   }),
 });

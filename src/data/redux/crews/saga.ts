@@ -12,13 +12,19 @@ import {
 import {invalidateRecords} from 'data/redux/recordsApi';
 import {matchRecordChange} from 'data/redux/sagaHelpers';
 import type {SagaContext} from 'data/redux/types';
+import {parseInviteLink} from 'features/crewProtocol';
 import {hasCrewEnded} from 'features/crews';
 import {listIdentities} from 'repositories/crewIdentities';
 import {listCrews} from 'repositories/crews';
 
 import {sendOutbox} from './sendOutbox';
 import {keepConnected} from './session';
-import {reconnectCrews, setConnection, setForeground} from './slice';
+import {
+  reconnectCrews,
+  setConnection,
+  setForeground,
+  setOpenRequest,
+} from './slice';
 
 /** Names the crews and identities that need a connection. Null when there is none: the server is then not contacted. */
 async function getAccessKey({
@@ -46,6 +52,23 @@ function* stayOffline(): SagaGenerator<void> {
   yield* put(setConnection('offline'));
 }
 
+/** Each subscription repeats the link that launched the app, so a view, which can remount, must not subscribe. */
+function subscribeToOpenRequests({
+  dispatch,
+  services,
+}: SagaContext): (() => void)[] {
+  return [
+    services.links.subscribe(link => {
+      if (parseInviteLink(link).status !== 'notInvite') {
+        dispatch(setOpenRequest({link}));
+      }
+    }),
+    services.pushGateway.onMessage(({crewId}) =>
+      dispatch(setOpenRequest({crewId})),
+    ),
+  ];
+}
+
 /** Starts a new connection when the network, the foreground state or the set of crews changes. */
 export function* runCrewsSaga(context: SagaContext): SagaGenerator<void> {
   const {dispatch, services} = context;
@@ -55,6 +78,7 @@ export function* runCrewsSaga(context: SagaContext): SagaGenerator<void> {
   );
   let isOnline = true;
   const unsubscribeFunctions = [
+    ...subscribeToOpenRequests(context),
     services.networkState.subscribe(value => {
       if (value !== isOnline) {
         isOnline = value;

@@ -14,11 +14,15 @@ type Draft = {text: string; photo: PreparedPhoto | null};
 
 const EMPTY_DRAFT: Draft = {text: '', photo: null};
 
+/** An invite link or a pressed notification. */
+type OpenRequest = {link: string} | {crewId: string};
+
 type CrewsState = {
   connection: ConnectionStatus;
   isForeground: boolean;
   /** The crew whose feed is the focused scene. */
   openCrewId: string | null;
+  openRequest: OpenRequest | null;
   /** The unsent content of each crew's composer, by crew id. */
   drafts: Record<string, Draft>;
 };
@@ -27,6 +31,7 @@ const initialState: CrewsState = {
   connection: 'idle',
   isForeground: true,
   openCrewId: null,
+  openRequest: null,
   drafts: {},
 };
 
@@ -43,6 +48,9 @@ export const crewsSlice = createSlice({
     setOpenCrew(state, {payload}: PayloadAction<string | null>) {
       state.openCrewId = payload;
     },
+    setOpenRequest(state, {payload}: PayloadAction<OpenRequest | null>) {
+      state.openRequest = payload;
+    },
     changeDraft(
       state,
       {payload}: PayloadAction<Partial<Draft> & {crewId: string}>,
@@ -57,8 +65,13 @@ export const crewsSlice = createSlice({
   },
 });
 
-export const {setConnection, setForeground, setOpenCrew, changeDraft} =
-  crewsSlice.actions;
+export const {
+  setConnection,
+  setForeground,
+  setOpenCrew,
+  setOpenRequest,
+  changeDraft,
+} = crewsSlice.actions;
 
 /** Makes the outbox send now, without waiting for its backoff. */
 export const flushOutbox = createAction('crews/flushOutbox');
