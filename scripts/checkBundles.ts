@@ -4,13 +4,15 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
+import {
+  listClassNames,
+  listSupportedClassNames,
+} from './bundleChecks/classNames';
+
 const OUTPUT_DIRECTORY = path.resolve('.output/bundles');
 const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
-
-/** NativeWind's compiled rule for a class, which a bundle without styles lacks. */
-const STYLE_RULE = /["']?bg-background["']?:\s*\{/;
 
 type Target = {
   name: string;
@@ -65,6 +67,25 @@ function listSourcePaths(bundlePath: string): string[] {
   return sources.map(source => path.relative('.', source));
 }
 
+/** The preview applies any class that a browser knows, so only this check finds one that a phone ignores. */
+function checkClassNames(bundlePath: string, sourcePaths: string[]): void {
+  const supportedNames = new Set(
+    listSupportedClassNames(readFileSync(bundlePath, 'utf8')),
+  );
+  assert.ok(supportedNames.size > 0, `${bundlePath} holds no styles`);
+  const unsupportedUses = sourcePaths
+    .filter(sourcePath => /^src\/.*\.tsx?$/.test(sourcePath))
+    .flatMap(sourcePath =>
+      listClassNames(readFileSync(sourcePath, 'utf8'))
+        .filter(className => !supportedNames.has(className))
+        .map(className => `${sourcePath}: ${className}`),
+    );
+  assert.ok(
+    unsupportedUses.length === 0,
+    `${bundlePath} has no complete rule for:\n${unsupportedUses.join('\n')}`,
+  );
+}
+
 function checkBundle(target: Target): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${target.name}.js`);
   buildBundle(target, bundlePath);
@@ -82,10 +103,7 @@ function checkBundle(target: Target): void {
     `The ${target.name} bundle holds preview or test code`,
   );
   if (target.hasNativeWind) {
-    assert.ok(
-      STYLE_RULE.test(readFileSync(bundlePath, 'utf8')),
-      `The ${target.name} bundle holds no styles`,
-    );
+    checkClassNames(bundlePath, sourcePaths);
   }
 
   const bytecodePath = `${bundlePath}.hbc`;
