@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -10,6 +10,8 @@ import {Text} from 'components/Text';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {translate} from 'i18n';
 import {breakpoints, colors, radii} from 'theme/tokens';
+
+import {SheetScrollView} from './SheetScrollView';
 
 const TOP_PADDING_RATIO = 0.012;
 
@@ -33,7 +35,11 @@ export function Sheet({
   // The library positions the sheet only when the sheet's own size changes. Padding
   // that follows the backdrop's height makes it do so after a rotation too.
   const backdrop = useLayoutSize();
-  useEffect(() => sheetRef.current?.show(), []);
+  useEffect(() => {
+    // The library avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    sheetRef.current?.show();
+  }, []);
 
   return (
     <ActionSheet
@@ -68,12 +74,7 @@ export function Sheet({
           onPress={() => sheetRef.current?.hide()}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="shrink grow-0"
-        contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-        {children}
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
     </ActionSheet>
   );
