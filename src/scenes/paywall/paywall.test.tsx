@@ -102,3 +102,12 @@ describe('the stored entitlement', () => {
     await expectTier('free');
   });
 });
+
+test('an approval that arrives on the terms page closes the Paywall only afterwards', async () => {
+  const store = await openPaywall();
+  await pressControl('Terms of use', 'link');
+  await act(async () => store.setTier('pro'));
+  await flushUpdates();
+  await pressControl('Back');
+  expect(await screen.findByText('Score your first match')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import {showNotice} from 'data/redux/notice/slice';
@@ -37,6 +38,7 @@ export type PaywallViewModel = {
 export function usePaywallViewModel(): PaywallViewModel {
   const {reason} = useRouteParams<'Paywall'>();
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
   const {isRunning, runCommand} = useCommand();
   const isPro = useAppSelector(
@@ -47,14 +49,15 @@ export function usePaywallViewModel(): PaywallViewModel {
   const [failure, setFailure] = useState<StoreFailure | null>(null);
 
   // A purchase, a restore and a late approval all return to the scene that asked for Pro.
+  // `goBack` closes the top scene, so it waits while a legal page covers this one.
   useEffect(() => {
-    if (isPro) {
+    if (isPro && isFocused) {
       dispatch(
         showNotice({text: translate('paywall.unlocked'), tone: 'success'}),
       );
       navigation.goBack();
     }
-  }, [dispatch, isPro, navigation]);
+  }, [dispatch, isFocused, isPro, navigation]);
 
   function callStore(thunk: AppThunk<Promise<StoreFailure | null>>): void {
     runCommand(async () => {
