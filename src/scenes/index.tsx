@@ -14,6 +14,8 @@ import {NoticeHost} from 'components/NoticeHost';
 import {useAppSelector} from 'hooks/useStore';
 import {breakpoints, colors} from 'theme/tokens';
 
+import {DisplayLinkHandler} from './courtDisplay/DisplayLinkHandler';
+import {CrewLinkHandler} from './crewList/CrewLinkHandler';
 import {SCENES, type Routes} from './navigation/routes';
 import {SceneBoundary} from './navigation/SceneBoundary';
 
@@ -23,6 +25,8 @@ const ROUTE_NAMES = Object.keys(SCENES) as (keyof Routes)[];
 /** A phone stays upright unless a scene asks otherwise; a tablet rotates freely. */
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
+  // From iOS 26 on, the default takes any rightward drag, also on a photo, a chart or a map.
+  fullScreenGestureEnabled: false,
   orientation:
     Math.min(Dimensions.get('screen').width, Dimensions.get('screen').height) <
     breakpoints.tablet
@@ -57,10 +61,16 @@ function renderScene({
   route: {name: string};
   children: ReactElement;
 }): ReactElement {
+  if (route.name !== 'Tabs') {
+    return <SceneBoundary kind="stack">{children}</SceneBoundary>;
+  }
+  // The boundary remounts on a language change, after which `DisplayLinkHandler` would open the launch link again.
   return (
-    <SceneBoundary kind={route.name === 'Tabs' ? 'tab' : 'stack'}>
-      {children}
-    </SceneBoundary>
+    <>
+      <SceneBoundary kind="tab">{children}</SceneBoundary>
+      <CrewLinkHandler />
+      <DisplayLinkHandler />
+    </>
   );
 }
 

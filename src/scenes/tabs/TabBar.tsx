@@ -24,11 +24,14 @@ export function TabBar({selectedTab, onSelect}: TabBarProps): ReactElement {
         style={{maxWidth: breakpoints.tablet}}>
         {TABS.map(tab => {
           const isSelected = tab === selectedTab;
+          const label = translate(`common.tabs.${tab}`);
           return (
             <Pressable
               key={tab}
               role="tab"
               aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => onSelect(tab)}
               className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60">
               <View>
@@ -43,7 +46,7 @@ export function TabBar({selectedTab, onSelect}: TabBarProps): ReactElement {
                 size={fontSizes.xs.size}
                 weight={isSelected ? 'extrabold' : 'bold'}
                 color={isSelected ? colors.text : colors.textMuted}>
-                {translate(`common.tabs.${tab}`)}
+                {label}
               </FixedText>
             </Pressable>
           );

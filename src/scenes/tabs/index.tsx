@@ -2,8 +2,6 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {BadgeUnlockHost} from 'scenes/badges/BadgeUnlockHost';
-import {CrewLinkHandler} from 'scenes/crewList/CrewLinkHandler';
-import {DisplayLinkHandler} from 'scenes/courtDisplay/DisplayLinkHandler';
 import {SceneBoundary} from 'scenes/navigation/SceneBoundary';
 
 import {TabBar} from './TabBar';
@@ -19,7 +17,7 @@ const TabScene = memo(function TabSceneContent({tab}: {tab: Tab}) {
   );
 });
 
-/** The root of the stack. It is always mounted, so it also hosts what must react on any scene. */
+/** The root of the stack. It is always mounted, so it also hosts the badge unlock for every scene. */
 export default function Tabs(): ReactElement {
   const {selectedTab, mountedTabs, selectTab} = useTabsViewModel();
   return (
@@ -33,8 +31,6 @@ export default function Tabs(): ReactElement {
       ))}
       <TabBar selectedTab={selectedTab} onSelect={selectTab} />
       <BadgeUnlockHost />
-      <CrewLinkHandler />
-      <DisplayLinkHandler />
     </View>
   );
 }
