@@ -1,7 +1,10 @@
+import type {Page} from 'playwright-core';
+
 import {clickRallies} from 'test/browser/liveScore';
 import {
   clickControl,
   dragMouse,
+  getPreviewUrl,
   setPreviewChoice,
   waitForText,
 } from 'test/browser/preview';
@@ -9,6 +12,25 @@ import {
 import type {Scenario} from '../scenario';
 
 const LONG_NAME = 'María de los Ángeles Fernández';
+
+/** Bytes 60 to 63 of an SQLite file hold its `user_version`. */
+async function raiseSchemaVersion(page: Page): Promise<void> {
+  await page.evaluate(`new Promise(resolve => {
+    indexedDB.open('keyval-store').onsuccess = ({target}) => {
+      const store = target.result.transaction('keyval', 'readwrite').objectStore('keyval');
+      store.transaction.oncomplete = resolve;
+      store.get('records.sqlite').onsuccess = ({target: {result: bytes}}) =>
+        store.put(bytes.fill(1, 60, 64), 'records.sqlite');
+    };
+  })`);
+}
+
+/** Makes the next scene that formats a date throw, and silences React's report of that error. */
+async function breakDateFormat(page: Page): Promise<void> {
+  await page.evaluate(`
+    console.error = () => undefined;
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {value: undefined});`);
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -96,6 +118,45 @@ export const scenarios: Scenario[] = [
     async run(page, captureState) {
       await waitForText(page, 'Your matches won’t open');
       await captureState('database-failed');
+    },
+  },
+  {
+    name: 'error',
+    sample: 1,
+    async run(page, captureState) {
+      await waitForText(page, 'Last match');
+      await setPreviewChoice(page, 'disk', 'unreadable');
+      await clickControl(page, 'History', 'tab');
+      await waitForText(page, 'Try again');
+      await captureState('load-failed');
+      await setPreviewChoice(page, 'disk', 'working');
+      await breakDateFormat(page);
+      await clickControl(page, 'Try again');
+      await waitForText(page, 'That one hit the net');
+      await captureState('scene-crashed');
+      await raiseSchemaVersion(page);
+      await page.goto(getPreviewUrl({}));
+      await waitForText(page, 'Update Rallycall');
+      await captureState('database-newer');
+    },
+  },
+  {
+    name: 'play-large-text',
+    sample: 48,
+    controls: {textSize: '200%'},
+    async run(page, captureState) {
+      await waitForText(page, 'Last match');
+      await captureState('home');
+      await clickControl(page, 'History', 'tab');
+      await waitForText(page, '48 matches');
+      await captureState('history');
+      await clickControl(page, 'Home', 'tab');
+      await clickControl(page, 'New match');
+      await clickControl(page, 'Pickleball', 'radio');
+      await captureState('setup');
+      await clickControl(page, 'Start');
+      await clickRallies(page, 'AB');
+      await captureState('live');
     },
   },
 ];
