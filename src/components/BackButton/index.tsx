@@ -4,8 +4,9 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {Icon} from 'components/Icon';
+import {Skew} from 'components/Skew';
 import {translate} from 'i18n';
-import {shadows, SKEW_TRANSFORM} from 'theme/tokens';
+import {shadows} from 'theme/tokens';
 
 export function BackButton(): ReactElement {
   const navigation = useNavigation();
@@ -15,10 +16,12 @@ export function BackButton(): ReactElement {
       aria-label={translate('common.back')}
       onPress={() => navigation.goBack()}
       className="h-11 w-13 items-center justify-center active:opacity-60">
-      <View
-        className="absolute inset-0 rounded-md border border-accent/60 bg-background"
-        style={{transform: SKEW_TRANSFORM, boxShadow: shadows.backButton}}
-      />
+      <Skew className="absolute inset-0">
+        <View
+          className="grow rounded-md border border-accent/60 bg-background"
+          style={{boxShadow: shadows.backButton}}
+        />
+      </Skew>
       <Icon icon={ChevronLeft} size={22} />
     </Pressable>
   );

@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {colors} from 'theme/tokens';
 
 type BannerProps = {
@@ -19,6 +20,7 @@ export function Banner({
   icon = TriangleAlert,
   action,
 }: BannerProps): ReactElement {
+  useAnnouncement(text);
   return (
     <View
       role="alert"

@@ -3,8 +3,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Icon} from 'components/Icon';
+import {Skew} from 'components/Skew';
 import {Text} from 'components/Text';
-import {colors, SKEW_TRANSFORM} from 'theme/tokens';
+import {colors} from 'theme/tokens';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -23,10 +24,9 @@ export function EmptyState({
   return (
     <View className="w-full max-w-96 grow items-center justify-center gap-2 self-center px-4 py-8">
       <View className="mb-3 h-20 w-24 items-center justify-center">
-        <View
-          className="absolute inset-0 rounded-xl border border-accent/50 bg-accentDeep/50"
-          style={{transform: SKEW_TRANSFORM}}
-        />
+        <Skew className="absolute inset-0">
+          <View className="grow rounded-xl border border-accent/50 bg-accentDeep/50" />
+        </Skew>
         <Icon icon={icon} color={colors.teamB} size={36} />
       </View>
       <Text role="heading" variant="figure" className="text-center">

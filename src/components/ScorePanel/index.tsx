@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
+import {Touchable} from 'react-native-gesture-handler';
 
 import {GradientFill} from 'components/GradientFill';
 import {ScoreNumeral} from 'components/ScoreNumeral';
@@ -57,14 +57,18 @@ export function ScorePanel({
 }: ScorePanelProps): ReactElement {
   const styles = TEAM_STYLES[team];
   return (
-    <Pressable
+    // The library's `Pressable` drops a TalkBack activation, whose position is 0, 0.
+    <Touchable
+      accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityState={{disabled: isDisabled}}
       disabled={isDisabled}
       onPress={onPress}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      style={({pressed}) => ({flex: 1, opacity: pressed ? 0.8 : 1})}>
+      activeOpacity={0.8}
+      style={{flex: 1}}>
       <View
         className={clsx(
           'flex-1 overflow-hidden rounded-xl px-4 py-3',
@@ -78,7 +82,6 @@ export function ScorePanel({
             variant="heading"
             tone={isSunlight ? 'inverse' : 'primary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
             className="flex-1">
             {name}
           </Text>
@@ -90,6 +93,6 @@ export function ScorePanel({
         />
         <View className="min-h-8 justify-end">{footer}</View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -14,7 +14,6 @@ export function StackHeader({title, trailing}: HeaderProps): ReactElement {
         role="heading"
         variant="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
         className="flex-1 text-center">
         {title}
       </Text>
@@ -36,11 +35,7 @@ export function TabHeader({
             {overline}
           </Text>
         )}
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
+import {useChangeAnnouncement} from 'hooks/useChangeAnnouncement';
 import {translate} from 'i18n';
 
 type StepperProps = {
@@ -26,6 +27,7 @@ export function Stepper({
   max,
   onChange,
 }: StepperProps): ReactElement {
+  useChangeAnnouncement(valueText);
   return (
     <View className="flex-row items-center justify-between rounded-md border border-controlBorder bg-surface">
       <IconButton
@@ -35,11 +37,7 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text
-        variant="figure"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-        className="min-w-9 text-center">
+      <Text variant="figure" className="min-w-9 text-center">
         {valueText}
       </Text>
       <IconButton

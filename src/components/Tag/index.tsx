@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {Skew} from 'components/Skew';
 import {Text} from 'components/Text';
-import {SKEW_TRANSFORM} from 'theme/tokens';
 
 const TONE_CLASSES = {
   teamA: 'bg-teamA',
@@ -18,16 +18,16 @@ type TagProps = {label: string; tone?: TagTone};
 /** It takes its cross-axis alignment from the parent; in a column, wrap it in a row. */
 export function Tag({label, tone = 'highlight'}: TagProps): ReactElement {
   return (
-    <View
-      className={`shrink rounded-[5px] px-2.5 py-[3px] ${TONE_CLASSES[tone]}`}
-      style={{transform: SKEW_TRANSFORM}}>
-      <Text
-        variant="label"
-        tone={tone === 'neutral' ? 'primary' : 'inverse'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
-    </View>
+    <Skew className="shrink">
+      <View className={`rounded-[5px] px-2.5 py-[3px] ${TONE_CLASSES[tone]}`}>
+        <Text
+          variant="label"
+          tone={tone === 'neutral' ? 'primary' : 'inverse'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}>
+          {label}
+        </Text>
+      </View>
+    </Skew>
   );
 }

@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactElement, Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
+import {ErrorText} from 'components/ErrorText';
 import {Text} from 'components/Text';
 import {colors} from 'theme/tokens';
 
@@ -41,11 +42,7 @@ export function TextField({
         )}
         {...props}
       />
-      {error ? (
-        <Text role="alert" variant="captionStrong" tone="teamB">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText text={error} /> : null}
     </View>
   );
 }

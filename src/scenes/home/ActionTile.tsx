@@ -27,7 +27,7 @@ export function ActionTile({
       onPress={onPress}
       className="flex-1">
       <Icon icon={icon} color={iconColor} size={23} />
-      <Text variant="heading" maxFontSizeMultiplier={1.5} className="mt-2">
+      <Text variant="heading" className="mt-2">
         {title}
       </Text>
       <Text variant="caption" tone="secondary">

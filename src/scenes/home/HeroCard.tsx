@@ -47,9 +47,7 @@ export function HeroCard({
         {children}
         <View className="flex-row items-end gap-3">
           <View className="flex-1">
-            <Text variant="title" maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
+            <Text variant="title">{title}</Text>
             <Text>{subtitle}</Text>
           </View>
           <View className="h-13 w-13 items-center justify-center rounded-full bg-white pl-0.5">

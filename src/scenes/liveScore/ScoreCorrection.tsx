@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
+import {ErrorText} from 'components/ErrorText';
 import {Stepper} from 'components/Stepper';
 import {Text} from 'components/Text';
 import {
@@ -105,11 +106,7 @@ export function ScoreCorrection({
         max={MAX_POINTS}
         onChange={setPoints}
       />
-      {!isLegal && (
-        <Text role="alert" variant="captionStrong" tone="teamB">
-          {translate('liveScore.correct.illegal')}
-        </Text>
-      )}
+      {!isLegal && <ErrorText text={translate('liveScore.correct.illegal')} />}
       <Button
         label={translate('liveScore.correct.apply')}
         isDisabled={!isLegal}

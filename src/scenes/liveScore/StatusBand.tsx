@@ -56,10 +56,7 @@ export function StatusBand({
           )}
         </View>
         {scoreboard.scoreCall !== null && (
-          <Text
-            variant="display"
-            tone={isSunlight ? 'inverse' : 'primary'}
-            maxFontSizeMultiplier={1.2}>
+          <Text variant="display" tone={isSunlight ? 'inverse' : 'primary'}>
             {scoreboard.scoreCall}
           </Text>
         )}

@@ -9,13 +9,15 @@ import {translate} from 'i18n';
 
 import {ServeRow} from './ServeRow';
 
+export const SET_SEPARATOR = '\u2002';
+
 /** Only primitives and stable references, so that a rally renders just the panel that changed. */
 export type TeamPanelProps = {
   sport: Sport;
   team: Team;
   name: string;
   points: string;
-  /** The team's score in each completed set, separated by en spaces. */
+  /** The team's score in each completed set, joined by `SET_SEPARATOR`. */
   setScoresText: string;
   /** Null when the current set is not counted in games. */
   gamesWon: number | null;
@@ -52,7 +54,7 @@ const SetScores = memo(function SetScoresContent({
             'min-w-11 items-center rounded-md',
             isSunlight ? 'bg-sunlightSurface' : 'bg-black/40',
           )}>
-          <Text variant="title" tone={tone} maxFontSizeMultiplier={1.3}>
+          <Text variant="title" tone={tone}>
             {gamesWon}
           </Text>
         </View>
@@ -61,21 +63,43 @@ const SetScores = memo(function SetScoresContent({
   );
 });
 
-export const TeamPanel = memo(function TeamPanelContent({
-  sport,
+/** A screen reader reads only this label, not the text inside the panel. */
+function formatPanelLabel({
+  name,
+  points,
   setScoresText,
   gamesWon,
   serveText,
-  serveSide,
-  onRally,
-  ...panelProps
-}: TeamPanelProps): ReactElement {
-  const {team, name, points, isSunlight} = panelProps;
-  const label = translate('liveScore.rallyLabel', {team: name, points});
+}: TeamPanelProps): string {
+  const counts = [...setScoresText.split(SET_SEPARATOR), String(gamesWon ?? '')]
+    .filter(Boolean)
+    .join(', ');
+  return [
+    translate('liveScore.rallyLabel', {team: name, points}),
+    counts && translate('display.setsLabel', {counts}),
+    serveText,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+export const TeamPanel = memo(function TeamPanelContent(
+  props: TeamPanelProps,
+): ReactElement {
+  const {
+    sport,
+    setScoresText,
+    gamesWon,
+    serveText,
+    serveSide,
+    onRally,
+    ...panelProps
+  } = props;
+  const {team, isSunlight} = panelProps;
   return (
     <ScorePanel
       {...panelProps}
-      label={serveText ? `${label}. ${serveText}` : label}
+      label={formatPanelLabel(props)}
       onPress={() => onRally(team)}
       trailing={
         <SetScores

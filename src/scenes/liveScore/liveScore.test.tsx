@@ -3,7 +3,6 @@ import {AccessibilityInfo} from 'react-native';
 
 import {flushUpdates, launchApp, pressControl} from 'test/app/launchApp';
 import {
-  advanceClock,
   getTeamPanel,
   launchWithMatches,
   readPoints,
@@ -30,9 +29,12 @@ async function holdToEnd() {
 describe('taps', () => {
   test('two on one half 150 ms apart count once', async () => {
     await launchMatch();
-    await tapRallies('A');
-    advanceClock(-19_850);
-    await tapRallies('A');
+    const firstTapMs = Date.now();
+    for (const timestampMs of [firstTapMs, firstTapMs + 150]) {
+      jest.spyOn(Date, 'now').mockReturnValue(timestampMs);
+      fireEvent.press(getTeamPanel('A'));
+      await flushUpdates();
+    }
     expect(readPoints()).toBe('15-0');
   });
 
@@ -45,6 +47,18 @@ describe('taps', () => {
     await restartApp(services);
     await pressControl('Undo');
     expect(readPoints()).toBe('15-15');
+  });
+
+  test('a TalkBack activation, which reports the position 0, 0, scores', async () => {
+    await launchMatch();
+    const panel = getTeamPanel('A');
+    fireEvent(panel, 'layout', {
+      nativeEvent: {layout: {width: 374, height: 320}},
+    });
+    fireEvent(panel, 'buttonPressIn', {nativeEvent: {x: 0, y: 0}});
+    fireEvent(panel, 'buttonPress', {nativeEvent: {x: 0, y: 0}});
+    await flushUpdates();
+    expect(readPoints()).toBe('15-0');
   });
 
   test('a long press asks to end the match and scores nothing', async () => {
@@ -100,6 +114,15 @@ describe('a full disk', () => {
     expect(readPoints()).toBe('30-0');
   });
 
+  test('is announced to a screen reader', async () => {
+    const services = await launchMatch();
+    services.databaseFiles.isDiskFull = true;
+    await tapRallies('A');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^The score isn’t saved yet/),
+    );
+  });
+
   test('keeps a finished match on the scene until it is stored', async () => {
     const services = await launchMatch(
       `${expandLoveGames('A'.repeat(11))} AAA`,
@@ -133,6 +156,11 @@ describe('feedback', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       '15 all',
     );
+  });
+
+  test('a screen reader finds the games of each set on a half', async () => {
+    await launchMatch(expandLoveGames('BBBB AAAAAA A'));
+    expect(getTeamPanel('A')).toHaveAccessibleName(/Games: 6, 1/);
   });
 
   test('the score is spoken only once the user turns that on', async () => {
@@ -173,6 +201,14 @@ describe('a correction', () => {
     expect(readPoints()).toBe('0-15');
     await pressControl('Undo');
     expect(readPoints()).toBe('0-0');
+  });
+
+  test('announces each step to a screen reader', async () => {
+    await openCorrection();
+    await pressControl('Increase: Inés & Tom, Points');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '15',
+    );
   });
 
   test('to a score that ends the game is refused with the reason', async () => {

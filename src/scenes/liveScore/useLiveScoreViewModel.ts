@@ -28,7 +28,7 @@ import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {formatRules, formatSpokenScore, joinDetails, translate} from 'i18n';
 import {useStackNavigation} from 'scenes/navigation/routes';
 
-import type {TeamPanelProps} from './TeamPanel';
+import {SET_SEPARATOR, type TeamPanelProps} from './TeamPanel';
 
 export type LiveSheet = 'menu' | 'correct' | 'end';
 
@@ -119,7 +119,7 @@ export function useLiveScoreViewModel(match: Match): LiveScoreViewModel {
       points: scoreboard.points[team],
       setScoresText: state.completedSets
         .map(({score}) => score[team])
-        .join('\u2002'),
+        .join(SET_SEPARATOR),
       gamesWon: hasGames ? scoreboard.gamesWon[team] : null,
       serveText: isServing ? formatServe() : null,
       serveSide: isServing ? serveSide : null,

@@ -7,10 +7,10 @@ import {Card} from 'components/Card';
 import {FixedText} from 'components/FixedText';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
+import {Skew} from 'components/Skew';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {translate} from 'i18n';
-import {SKEW_TRANSFORM} from 'theme/tokens';
 
 import type {PairDisplayViewModel} from './usePairDisplayViewModel';
 
@@ -40,10 +40,9 @@ export function CodeForm({
         {STEPS.map((step, index) => (
           <View key={step} className="flex-row items-center gap-3">
             <View className="h-7 w-8 items-center justify-center">
-              <View
-                className="absolute inset-0 rounded-sm bg-accent"
-                style={{transform: SKEW_TRANSFORM}}
-              />
+              <Skew className="absolute inset-0">
+                <View className="grow rounded-sm bg-accent" />
+              </Skew>
               <FixedText size={15}>{index + 1}</FixedText>
             </View>
             <Text className="flex-1">

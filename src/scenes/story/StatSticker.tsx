@@ -7,10 +7,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {FixedText} from 'components/FixedText';
+import {Skew} from 'components/Skew';
 import type {StoryStat} from 'features/stories';
 import {useUnits} from 'hooks/useUnits';
 import {translate} from 'i18n';
-import {colors, SKEW_TRANSFORM} from 'theme/tokens';
+import {colors} from 'theme/tokens';
 
 import {formatStat} from './formatStat';
 import {clampValue, GRID, GRID_MARGIN} from './geometry';
@@ -63,25 +64,26 @@ export function StatSticker({
     <GestureDetector gesture={pan}>
       <Animated.View
         style={[{position: 'absolute', left: 0, top: 0}, positionStyle]}>
-        <View
-          className="items-center justify-center bg-teamA"
-          style={{
-            width: SIZE.width * unit,
-            height: SIZE.height * unit,
-            borderRadius: 9 * unit,
-            transform: SKEW_TRANSFORM,
-          }}>
-          <FixedText size={21 * unit} color={colors.black} numberOfLines={1}>
-            {formatStat(stat, units)}
-          </FixedText>
-          <FixedText
-            size={11 * unit}
-            color={colors.black}
-            weight="extrabold"
-            style={{marginTop: -3 * unit}}>
-            {translate(`story.stat.${stat.id}`)}
-          </FixedText>
-        </View>
+        <Skew>
+          <View
+            className="items-center justify-center bg-teamA"
+            style={{
+              width: SIZE.width * unit,
+              height: SIZE.height * unit,
+              borderRadius: 9 * unit,
+            }}>
+            <FixedText size={21 * unit} color={colors.black} numberOfLines={1}>
+              {formatStat(stat, units)}
+            </FixedText>
+            <FixedText
+              size={11 * unit}
+              color={colors.black}
+              weight="extrabold"
+              style={{marginTop: -3 * unit}}>
+              {translate(`story.stat.${stat.id}`)}
+            </FixedText>
+          </View>
+        </Skew>
       </Animated.View>
     </GestureDetector>
   );

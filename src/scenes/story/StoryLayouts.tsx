@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {FixedText} from 'components/FixedText';
+import {Skew} from 'components/Skew';
 import type {StoryContent} from 'data/redux/stories/queries';
 import {getMatchOutcome} from 'features/matches';
 import {getLeader} from 'features/scoring';
@@ -9,7 +10,7 @@ import {DEFAULT_STAT_IDS} from 'features/stories';
 import {usePlayerNames} from 'hooks/usePlayerNames';
 import {useUnits} from 'hooks/useUnits';
 import {formatDate, joinDetails, translate} from 'i18n';
-import {colors, SKEW_TRANSFORM} from 'theme/tokens';
+import {colors} from 'theme/tokens';
 
 import {formatStat} from './formatStat';
 import {ScoreBar} from './ScoreBar';
@@ -23,21 +24,22 @@ function ResultTag({content: {match}, unit}: LayoutProps): ReactElement {
   );
   return (
     <View className="flex-row">
-      <View
-        className={match.winner === 'A' ? 'bg-teamA' : 'bg-white'}
-        style={{
-          borderRadius: 5 * unit,
-          paddingVertical: 4 * unit,
-          paddingHorizontal: 12 * unit,
-          transform: SKEW_TRANSFORM,
-        }}>
-        <FixedText
-          size={12 * unit}
-          color={colors.black}
-          style={{letterSpacing: unit}}>
-          {label.toUpperCase()}
-        </FixedText>
-      </View>
+      <Skew>
+        <View
+          className={match.winner === 'A' ? 'bg-teamA' : 'bg-white'}
+          style={{
+            borderRadius: 5 * unit,
+            paddingVertical: 4 * unit,
+            paddingHorizontal: 12 * unit,
+          }}>
+          <FixedText
+            size={12 * unit}
+            color={colors.black}
+            style={{letterSpacing: unit}}>
+            {label.toUpperCase()}
+          </FixedText>
+        </View>
+      </Skew>
     </View>
   );
 }
