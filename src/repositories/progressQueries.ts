@@ -1,7 +1,14 @@
+import {millisecondsInWeek} from 'date-fns/constants';
+
 import type {SqlExecutor} from 'data/sqlite/database';
-import {MIN_MATCH_RALLY_COUNT, type CoachAssignment} from 'features/coach';
+import {
+  MIN_MATCH_RALLY_COUNT,
+  type CoachAssignment,
+  type Focus,
+} from 'features/coach';
 import {
   getLongestWinStreak,
+  getWeekStart,
   type MatchRecord,
   type MatchStatistics,
   type PersonalRecords,
@@ -17,6 +24,8 @@ type StatisticsRow = {
   `${'points' | 'serve' | 'pressure' | 'recovery'}_${'won' | 'total'}`,
   number
 >;
+
+type CoachedMatchRow = {sport: Sport; focus: Focus; startedAt: number};
 
 /** The ended match that started last, not counting results that were entered afterwards. */
 export async function getLatestScoredMatchId(
@@ -34,16 +43,23 @@ export async function getCoachAssignment(
   database: SqlExecutor,
   matchId: string,
 ): Promise<CoachAssignment | null> {
-  const [assignment = null] = await database.executeSql<CoachAssignment>(
-    `SELECT coach_focus AS focus, (
-       SELECT count(*) FROM match_statistics AS earlier
-       WHERE earlier.sport = selected.sport AND earlier.coach_focus = selected.coach_focus
-         AND earlier.started_at < selected.started_at
-     ) AS earlierCount
-     FROM match_statistics AS selected WHERE match_id = ? AND coach_focus IS NOT NULL`,
+  const [match] = await database.executeSql<CoachedMatchRow>(
+    `SELECT sport, coach_focus AS focus, started_at AS startedAt
+     FROM match_statistics WHERE match_id = ? AND coach_focus IS NOT NULL`,
     [matchId],
   );
-  return assignment;
+  if (!match) {
+    return null;
+  }
+  const {sport, focus, startedAt} = match;
+  const [{earlierWeekCount}] = await database.executeSql<{
+    earlierWeekCount: number;
+  }>(
+    `SELECT count(DISTINCT CAST((?3 - 1 - started_at) / ${millisecondsInWeek} AS INTEGER)) AS earlierWeekCount
+     FROM match_statistics WHERE sport = ?1 AND coach_focus = ?2 AND started_at < ?3`,
+    [sport, focus, getWeekStart(startedAt)],
+  );
+  return {focus, earlierWeekCount};
 }
 
 export async function getLastCoachAssignment(

@@ -65,10 +65,10 @@ describe.each(SPORTS)('the %s drills', sport => {
   });
 
   test.each(['serve', 'return', 'pressure', 'recovery'])(
-    'differ for three consecutive %s weaknesses',
+    'differ for three consecutive weeks of a %s weakness',
     focus => {
       const drillIds = [7, 8, 9].map(
-        earlierCount => selectDrill(sport, {focus, earlierCount}).id,
+        earlierWeekCount => selectDrill(sport, {focus, earlierWeekCount}).id,
       );
       expect(new Set(drillIds).size).toBe(3);
     },

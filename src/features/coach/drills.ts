@@ -47,8 +47,8 @@ export type DrillId = keyof typeof DRILLS;
 
 export type Drill = DrillDefinition & {id: DrillId};
 
-/** The weakness of a match, and how many earlier matches of its sport had the same one. */
-export type CoachAssignment = {focus: Focus; earlierCount: number};
+/** The weakness of a match, and the number of earlier weeks in which its sport had the same one. */
+export type CoachAssignment = {focus: Focus; earlierWeekCount: number};
 
 export function getDrill(id: DrillId): Drill {
   return {id, ...DRILLS[id]};
@@ -60,11 +60,11 @@ export function listDrills(sport: Sport): Drill[] {
     .filter(drill => drill.sport === sport);
 }
 
-/** Rotates through the drills of `focus`, so a lasting weakness gets another drill each time. */
+/** Rotates through the drills of `focus`, so a lasting weakness gets another drill each week. */
 export function selectDrill(
   sport: Sport,
-  {focus, earlierCount}: CoachAssignment,
+  {focus, earlierWeekCount}: CoachAssignment,
 ): Drill {
   const drills = listDrills(sport).filter(drill => drill.focus === focus);
-  return drills[earlierCount % drills.length];
+  return drills[earlierWeekCount % drills.length];
 }
