@@ -49,7 +49,7 @@ test('the kept player takes the slot of the duplicate, and the log is unchanged'
   );
 });
 
-test('a merge revises only the changed lineup and marks the duplicate as deleted', async () => {
+test('a merge revises only the changed lineup and the duplicate', async () => {
   const {database} = await mergeDuplicate(SEPARATE_MATCHES);
 
   expect(
@@ -58,8 +58,17 @@ test('a merge revises only the changed lineup and marks the duplicate as deleted
     ),
   ).toEqual([
     {record_type: 'matchLineup', record_id: 'match-1', is_deleted: 0},
-    {record_type: 'player', record_id: 'duplicate', is_deleted: 1},
+    {record_type: 'player', record_id: 'duplicate', is_deleted: 0},
   ]);
+});
+
+test('the duplicate keeps their name, for a match that arrives after the merge', async () => {
+  const {database} = await mergeDuplicate(SEPARATE_MATCHES);
+
+  expect(await listPlayers(database)).toContainEqual({
+    ...buildPlayer('duplicate'),
+    isRemoved: true,
+  });
 });
 
 test('a merge moves the games of a night', async () => {

@@ -5,7 +5,7 @@ import {MY_PLAYER_ID} from 'features/players';
 import {replacePlayerInEvents} from './events';
 import {saveMatchLineup} from './matches';
 import {getMatch} from './matchQueries';
-import {markRecordDeleted} from './revisions';
+import {markRecordChanged} from './revisions';
 
 /** The latest match, or else the latest event, in which both players take part. */
 async function findMergeConflict(
@@ -32,7 +32,7 @@ async function findMergeConflict(
   return event ? {type: 'event', ...event} : null;
 }
 
-/** Gives the matches and events of `fromId` to `toId` and deletes `fromId`. On a conflict, it writes nothing. */
+/** Gives the matches and events of `fromId` to `toId` and marks `fromId` as removed. On a conflict, it writes nothing. */
 export async function mergePlayerRecords(
   transaction: Transaction,
   fromId: string,
@@ -59,8 +59,11 @@ export async function mergePlayerRecords(
     }
   }
   await replacePlayerInEvents(transaction, fromId, toId);
-  // A player who was only marked as removed would return when their name is next entered.
-  await transaction.executeSql('DELETE FROM players WHERE id = ?', [fromId]);
-  await markRecordDeleted(transaction, 'player', fromId);
+  // Another device can still deliver a match with `fromId`, which then needs the name.
+  await transaction.executeSql(
+    'UPDATE players SET is_removed = 1 WHERE id = ?',
+    [fromId],
+  );
+  await markRecordChanged(transaction, 'player', fromId);
   return null;
 }

@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
-import {launchApp, pressControl, typeText} from 'test/app/launchApp';
+import {
+  flushUpdates,
+  launchApp,
+  pressControl,
+  typeText,
+} from 'test/app/launchApp';
 import {launchWithPeople} from 'test/app/people';
+import {buildPlayer, saveRecords} from 'test/builders/database';
 import {
   buildGame,
   buildResult,
@@ -25,10 +31,10 @@ test('the first player is added from the empty state', async () => {
   await pressControl('Add a player');
   await typeText('New player’s name', ' Ruth ');
   await pressControl('Save');
+  const row = await screen.findByRole('button', {name: /^Ruth/});
+  await flushUpdates();
 
-  expect(await screen.findByRole('button', {name: /^Ruth/})).toHaveTextContent(
-    /Not played yet/,
-  );
+  expect(row).toHaveTextContent(/Not played yet/);
 });
 
 test('entering "ana " when "Ana" exists names the existing player', async () => {
@@ -91,6 +97,19 @@ test('a renamed player has the new name in their matches', async () => {
   await pressControl('Save');
 
   expect(await screen.findByText('Maya & Leonor')).toBeOnTheScreen();
+});
+
+test('a merged duplicate of the same name does not block a change of case', async () => {
+  const duplicate = {...buildPlayer('duplicate', 'Leo'), isRemoved: true};
+  await launchWithPeople(LEO_PAGE, {
+    write: transaction => saveRecords(transaction, {players: [duplicate]}),
+  });
+
+  await pressControl('Rename');
+  await typeText('Player’s name', 'LEO');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', {name: 'LEO'})).toBeOnTheScreen();
 });
 
 test('a removed player leaves People and keeps their name in History', async () => {

@@ -55,7 +55,7 @@ export const people = {
     title: 'Player’s name',
     taken: '%{name} is already in People. Same person? Use Merge.',
     takenByRemoved:
-      'You removed a player called %{name}. Same person? Add them back, then use Merge.',
+      'You removed or merged a player called %{name}. Same person? Add them back, then use Merge.',
   },
   remove: {
     action: 'Remove',

@@ -13,7 +13,7 @@ export const people: typeof english = {
   empty: {
     title: '¿Con quién juegas?',
     message:
-      'Pon nombre a tus parejas y rivales, aquí o al preparar un partido, y tu balance con cada uno se llevará solo.',
+      'Pon nombre a tus parejas y rivales, aquí o al preparar un partido, y tu balance con cada uno se irá sumando solo.',
   },
   nightGameCount: {
     one: '1 partida de torneo',
@@ -61,7 +61,7 @@ export const people: typeof english = {
     title: 'Nombre del jugador',
     taken: '%{name} ya está en Gente. ¿Es la misma persona? Usa Unir.',
     takenByRemoved:
-      'Quitaste a alguien que se llama %{name}. ¿Es la misma persona? Vuelve a añadir ese nombre y usa Unir.',
+      'Quitaste o uniste a alguien que se llama %{name}. ¿Es la misma persona? Vuelve a añadir ese nombre y usa Unir.',
   },
   remove: {
     action: 'Quitar',

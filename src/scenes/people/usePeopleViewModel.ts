@@ -63,9 +63,12 @@ export function usePeopleViewModel(): PeopleViewModel {
     setSearchText: setTypedText,
     setSheet,
     findNewNameError(name) {
-      const existing = findByName(players, name);
+      const existing = findByName(
+        players.filter(({isRemoved}) => !isRemoved),
+        name,
+      );
       // While the command runs, the new player is already listed.
-      return existing && !existing.isRemoved && !isRunning
+      return existing && !isRunning
         ? translate('people.alreadyAdded', {name: existing.name})
         : null;
     },

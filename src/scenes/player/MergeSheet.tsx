@@ -28,7 +28,7 @@ type NamedPlayer = {id: string; name: string};
 type MergeNames = {fromName: string; toName: string};
 
 type MergeSheetProps = {
-  /** The duplicate, which the merge deletes. */
+  /** The duplicate, which the merge removes. */
   player: NamedPlayer;
   onMerged(): void;
   onClose(): void;

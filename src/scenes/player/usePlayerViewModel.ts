@@ -5,7 +5,7 @@ import {useListPlayerRecordsQuery} from 'data/redux/people/queries';
 import {removePlayer, renamePlayer} from 'data/redux/people/thunks';
 import {selectPlayers} from 'data/redux/players/selectors';
 import type {PlayerRecord} from 'features/people';
-import {findByName} from 'features/players';
+import {getNameKey} from 'features/players';
 import {useCommand} from 'hooks/useCommand';
 import {usePlayerNames} from 'hooks/usePlayerNames';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
@@ -53,8 +53,16 @@ export function usePlayerViewModel(): PlayerViewModel {
     isBusy: isRunning,
     setSheet,
     findRenameError(name) {
-      const otherPlayers = players.filter(({id}) => id !== playerId);
-      const existing = findByName(otherPlayers, name);
+      const playersWithName = players.filter(
+        player => getNameKey(player.name) === getNameKey(name),
+      );
+      // The player's own name stays valid, although a merged duplicate can share it.
+      if (playersWithName.some(({id}) => id === playerId)) {
+        return null;
+      }
+      const existing =
+        playersWithName.find(({isRemoved}) => !isRemoved) ??
+        playersWithName.at(0);
       if (!existing) {
         return null;
       }
