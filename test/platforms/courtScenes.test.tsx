@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {Transaction} from 'data/sqlite/database';
 import {saveCourt} from 'repositories/courts';
-import {pressControl, typeText} from 'test/app/launchApp';
+import {flushUpdates, pressControl, typeText} from 'test/app/launchApp';
 import {launchWithPeople} from 'test/app/people';
 import {buildCourt, buildResults} from 'test/builders/people';
 import {createFakeServices} from 'test/fakes';
@@ -62,8 +62,10 @@ test('a cluster splits into pins, and a pin lists the matches played there', asy
 
   await pressControl('2 courts, including Riverside');
   await pressControl('Pin: Riverside');
+  await screen.findAllByText('Maya & Leo');
+  await flushUpdates();
 
-  expect(await screen.findAllByText('Maya & Leo')).toHaveLength(3);
+  expect(screen.getAllByText('Maya & Leo')).toHaveLength(3);
 });
 
 test('courts at one position are offered in a list', async () => {
@@ -81,6 +83,16 @@ test('without any pin, the scene explains how to get one', async () => {
   );
 
   expect(await screen.findByText('No pins yet')).toBeOnTheScreen();
+});
+
+test('without any court, the scene leads to Match Setup', async () => {
+  await launchWithPeople({name: 'CourtsMap'});
+
+  await pressControl('New match');
+
+  expect(
+    await screen.findByRole('button', {name: 'Choose a court'}),
+  ).toBeOnTheScreen();
 });
 
 test('a court added in Match Setup is pinned', async () => {

@@ -24,8 +24,8 @@ function MapCard({viewModel}: {viewModel: CourtsMapViewModel}): ReactElement {
       <View testID="mapArea" onLayout={onLayout} className="absolute inset-0">
         {width > 0 && (
           <CourtMap
-            // After a rotation, the map frames the courts for its new size.
-            key={`${width}x${height}`}
+            // A rotation or a new pin frames the courts again.
+            key={`${width}x${height}:${viewModel.pinIndex.courts.length}`}
             pinIndex={viewModel.pinIndex}
             size={{width, height}}
             onSelect={viewModel.selectCourts}

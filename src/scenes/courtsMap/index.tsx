@@ -2,6 +2,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
@@ -28,8 +29,14 @@ export default function CourtsMap(): ReactElement {
             <EmptyState
               icon={MapPinned}
               title={translate('courts.empty.title')}
-              message={translate('courts.empty.message')}
-            />
+              message={translate('courts.empty.message')}>
+              <Button
+                label={translate(
+                  viewModel.hasLiveMatch ? 'home.resume' : 'home.newMatch',
+                )}
+                onPress={viewModel.openMatch}
+              />
+            </EmptyState>
           )
         }
       </QueryContent>

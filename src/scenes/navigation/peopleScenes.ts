@@ -14,6 +14,10 @@ export const peopleScenes: SceneDefinitions<PeopleRoutes> = {
   Player: {load: () => require('scenes/player')},
   Badges: {load: () => require('scenes/badges')},
   Badge: {load: () => require('scenes/badge')},
-  CourtsMap: {load: () => require('scenes/courtsMap')},
+  // On iOS 26 a drag across the map would otherwise navigate back.
+  CourtsMap: {
+    load: () => require('scenes/courtsMap'),
+    options: {fullScreenGestureEnabled: false},
+  },
   Court: {load: () => require('scenes/court')},
 };
