@@ -134,7 +134,7 @@ export const scenarios: Scenario[] = [
       await captureState('signed-in');
       await setPreviewChoice(page, 'gameNetwork', 'notConfigured');
       await clickControl(page, 'Stop sharing my totals');
-      await waitForText(page, 'No rankings here');
+      await waitForText(page, 'Your totals so far');
       await captureState('not-configured');
     },
   },

@@ -18,9 +18,9 @@ export const leaderboards = {
   openFailed:
     'The leaderboard didn’t open. Check your connection, then try again.',
   notConfigured: {
-    title: 'No rankings here',
+    title: 'Your totals so far',
     message:
-      'This version of Rallycall isn’t connected to %{network}. Your totals keep counting.',
+      '%{network} rankings aren’t available yet. Keep playing: every match you score live adds to these totals.',
   },
   leave: 'Stop sharing my totals',
 };

@@ -75,7 +75,7 @@ export const drills: typeof english = {
   downTheMiddle: {
     name: 'Punto clave, al medio',
     setup:
-      'Marca un pasillo de tres metros en el centro del fondo contrario. Tú estás en la red y tu compañero alimenta desde el fondo.',
+      'Marca un pasillo de tres metros en el centro del fondo contrario. Tú estás en la red y tu compañero te tira bolas desde el fondo.',
     step1: 'Di «bola de break» antes de cada bola y respira despacio una vez.',
     step2: 'Volea cortado al pasillo. Sin ángulos ni golpes ganadores.',
     step3: 'Un fallo pone tu cuenta a cero. Alterna derecha y revés.',
@@ -147,7 +147,7 @@ export const drills: typeof english = {
   driveThenDrop: {
     name: 'Drive y dejada',
     setup:
-      'Usad media pista, en paralelo. Tú estás en el fondo y tu compañero alimenta desde la línea de la cocina.',
+      'Usad media pista, en paralelo. Tú estás en el fondo y tu compañero te tira bolas desde la línea de la cocina.',
     step1: 'Pega un drive bajo al cuerpo de tu compañero, al 70 %.',
     step2: 'Haz el split-step cuando bloquee y deja esa bola en la cocina.',
     step3: 'Sube tras la dejada y termina la jugada. Haz 20 jugadas.',
@@ -187,7 +187,7 @@ export const drills: typeof english = {
     setup:
       'Jugad en cruzado a media pista. Cada juego empieza 9–9 y va a 11, con dos de diferencia.',
     step1: 'Canta el marcador y elige tu objetivo antes de cada saque o resto.',
-    step2: 'Fallar un saque o un resto pierde el juego al instante.',
+    step2: 'Quien falla un saque o un resto pierde el juego al instante.',
     step3: 'Alternad el primer saque. Jugad siete juegos.',
     target: 'Gana 4 de 7 juegos sin fallar saques ni restos.',
   },
@@ -237,7 +237,7 @@ export const drills: typeof english = {
     setup:
       'Jugad en cruzado a media pista, a 15. Cada jugada suma, y la segunda seguida vale doble.',
     step1:
-      'Tras perder una jugada, sal tras la línea de fondo y respira despacio una vez.',
+      'Tras perder una jugada, colócate tras la línea de fondo y respira despacio una vez.',
     step2:
       'Empieza la siguiente con una bola profunda y otra suave. No aceleres pronto.',
     step3: 'Anota cuántas veces ganas la jugada después de perder una.',

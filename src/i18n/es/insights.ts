@@ -111,7 +111,7 @@ export const insights: typeof english = {
   noAnalysis: {
     title: 'Solo el resultado',
     entered:
-      'Este partido cuenta en tu balance y tus tendencias. Anota el próximo en directo para ver estadísticas, dinámica y el consejo del entrenador.',
+      'Este partido cuenta en tu balance y tu evolución. Anota el próximo en directo para ver estadísticas, dinámica y el consejo del entrenador.',
     noRallies: 'No se anotó ningún punto, así que no hay nada que analizar.',
   },
   locked: {

@@ -18,11 +18,11 @@ export const leaderboards: typeof english = {
   signInFailed:
     'No has iniciado sesión. Entra en la cuenta de juegos desde los ajustes del móvil y vuelve a intentarlo.',
   openFailed:
-    'La clasificación no se ha abierto. Comprueba la conexión y vuelve a intentarlo.',
+    'El ranking no se ha abierto. Comprueba la conexión y vuelve a intentarlo.',
   notConfigured: {
-    title: 'Aquí no hay clasificaciones',
+    title: 'Tus totales hasta hoy',
     message:
-      'Esta versión de Rallycall no está conectada a %{network}. Tus totales siguen sumando.',
+      'Los rankings de %{network} aún no están disponibles. Sigue jugando: cada partido que anotas en directo suma.',
   },
   leave: 'Dejar de compartir mis totales',
 };

@@ -80,6 +80,6 @@ test('after the user stops sharing, the panel offers to join again', async () =>
 test('a build without identifiers shows the totals and no way to join', async () => {
   await openLeaderboards('notConfigured');
 
-  expect(await screen.findByText('No rankings here')).toBeOnTheScreen();
+  expect(await screen.findByText('Your totals so far')).toBeOnTheScreen();
   expect(screen.queryByLabelText(JOIN_LABEL)).toBeNull();
 });
