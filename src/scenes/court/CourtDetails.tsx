@@ -25,7 +25,7 @@ function RecordCard({court}: {court: CourtSummary}): ReactElement {
   return (
     <Card gradient={gradients.win} className="gap-2">
       <View>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="title">
           {court.name}
         </Text>
         <Text variant="caption" tone="secondary">

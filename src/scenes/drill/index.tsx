@@ -26,7 +26,7 @@ export default function DrillScene(): ReactElement {
         <View className="flex-row">
           <Tag label={translate(`coach.focus.${drill.focus}`)} tone="teamA" />
         </View>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title">
           {translate(`drills.${drill.id}.name`)}
         </Text>
         <Text variant="captionStrong" tone="secondary">

@@ -39,7 +39,7 @@ export function LongestRalliesCard({
               {formatRallyOutcome(rally)}
             </Text>
           </View>
-          <Text variant="figure" maxFontSizeMultiplier={1.3}>
+          <Text variant="figure">
             {method === 'shots'
               ? translate('insights.shots.count', {count: value})
               : translate('insights.longest.seconds', {

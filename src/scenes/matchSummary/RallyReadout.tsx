@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import type {RallyRecord} from 'features/insights';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {joinDetails, translate} from 'i18n';
 import {formatRallyOutcome, formatRunningScore} from 'i18n/insightText';
 
@@ -28,6 +29,10 @@ export function RallyReadout({
   onSelect,
 }: RallyReadoutProps): ReactElement {
   const rally = selectedIndex === null ? null : rallies[selectedIndex];
+  const score = rally && formatRunningScore(rally.stateAfter);
+  const outcome = rally && joinDetails(detail, formatRallyOutcome(rally));
+  // `aria-live` has no effect on iOS.
+  useAnnouncement(rally ? `${score}. ${outcome}` : undefined);
   return (
     <View className="min-h-12 flex-row items-center rounded-md bg-surface">
       <IconButton
@@ -37,17 +42,17 @@ export function RallyReadout({
         isDisabled={selectedIndex === 0}
         onPress={() => onSelect((selectedIndex ?? rallies.length) - 1)}
       />
-      <View accessible aria-live="polite" className="flex-1 py-1">
+      <View accessible className="flex-1 py-1">
         {rally && (
           <Text variant="bodyStrong" className="text-center">
-            {formatRunningScore(rally.stateAfter)}
+            {score}
           </Text>
         )}
         <Text
           variant="caption"
           tone={rally ? `team${rally.winner}` : 'secondary'}
           className="text-center">
-          {rally ? joinDetails(detail, formatRallyOutcome(rally)) : hint}
+          {outcome ?? hint}
         </Text>
       </View>
       <IconButton

@@ -22,11 +22,7 @@ export function ResultCard({summary}: {summary: Summary}): ReactElement {
     <Card gradient={isWon ? gradients.win : undefined} className="gap-2">
       <View>
         <View className="flex-row items-center gap-2">
-          <Text
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={1.3}
-            className="flex-1">
+          <Text role="heading" variant="title" className="flex-1">
             {formatHeadline(summary)}
           </Text>
           {isWon && <Icon icon={Trophy} color={colors.highlight} size={28} />}

@@ -27,7 +27,7 @@ function Profile({record, viewModel}: PlayerDetailsProps): ReactElement {
       <View className="flex-row items-center gap-4 py-1">
         <Avatar name={name} size={72} />
         <View className="flex-1">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="title">
             {name}
           </Text>
           <Text variant="captionStrong" tone="secondary">

@@ -76,9 +76,7 @@ function TrendDetails({
     <>
       <View accessible aria-live="polite">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="display" maxFontSizeMultiplier={1.3}>
-            {formatWinRate(selected.tally)}
-          </Text>
+          <Text variant="display">{formatWinRate(selected.tally)}</Text>
           {selected !== first && change !== null && (
             <ChangeText change={change} sinceMs={first.weekStartMs} />
           )}

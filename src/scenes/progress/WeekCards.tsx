@@ -51,9 +51,7 @@ export function WeekResultCard({
   return (
     <Card gradient={hasWin ? gradients.win : undefined} className="gap-2.5">
       <View>
-        <Text variant="display" maxFontSizeMultiplier={1.3}>
-          {formatMatchCount(week)}
-        </Text>
+        <Text variant="display">{formatMatchCount(week)}</Text>
         <Text variant="bodyStrong" tone={hasWin ? 'teamA' : 'secondary'}>
           {week.matchCount > 0
             ? formatWeekDetails(week)
@@ -110,9 +108,7 @@ export function WeekComparisonCard({
             trailing={
               <View className="flex-row items-baseline gap-2.5">
                 {change !== null && <ChangeText change={change} />}
-                <Text variant="figure" maxFontSizeMultiplier={1.3}>
-                  {formatWinRate(tally)}
-                </Text>
+                <Text variant="figure">{formatWinRate(tally)}</Text>
               </View>
             }
           />
