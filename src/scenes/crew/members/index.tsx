@@ -42,7 +42,11 @@ function MemberRow({
         viewModel.isBlocked(authorRef)
           ? translate('crews.members.blocked')
           : translate('crews.members.joined', {
-              day: formatDate(joinedAt, {dateStyle: 'medium'}),
+              day: formatDate(joinedAt, {
+                day: 'numeric',
+                month: 'short',
+                year: 'numeric',
+              }),
             })
       }
       trailing={
