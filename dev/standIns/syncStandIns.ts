@@ -9,7 +9,18 @@ import type {StandInContext} from './context';
 
 const SLOW_REQUEST_MS = 2500;
 
-const CLOUD_STATES = ['signedIn', 'signedOut', 'full', 'slow'] as const;
+/** A `stalled` cloud lists its files, and delivers none until the state changes. */
+const CLOUD_STATES = [
+  'signedIn',
+  'signedOut',
+  'full',
+  'slow',
+  'stalled',
+] as const;
+
+function delayRequest(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, SLOW_REQUEST_MS));
+}
 
 const browserFiles: Files = {
   async saveFile({name, mimeType, text}) {
@@ -47,9 +58,12 @@ export function createSyncStandIns({
       : null;
   }
 
-  syncStore.beforeRequest = async () => {
+  syncStore.beforeRequest = async ({operation}) => {
     if (cloudState === 'slow') {
-      await new Promise(resolve => setTimeout(resolve, SLOW_REQUEST_MS));
+      await delayRequest();
+    }
+    while (cloudState === 'stalled' && operation === 'read') {
+      await delayRequest();
     }
     syncStore.failure = getFailure();
     syncStore.cloud = await loadCloud();
