@@ -62,6 +62,40 @@ test.each([
     '[20:15, 10/1] Maya: In\n[20:16, 10/1] Leo: 👍\n10/1/27, 20:17 - Inés: Yo\n[20:18] Tom: Me too',
   ],
   ['spreadsheet rows', 'No.\tName\n1\tMaya\n2\tLeo\n3\t"Inés"\n4\tTom'],
+  [
+    'a spreadsheet with headings and other columns',
+    'Thursday\t\t\nEmail\tPlayer name\tPaid\nm@a.example\tMaya\tyes\n\tLeo\tno\n\tInés\t\n\tTom\tcash',
+  ],
+  [
+    'a spreadsheet with other columns and no headings',
+    '10/1\tMaya\t3.5\tleft\n10/1\tLeo\t4\tright\n11/1\tInés\t\tboth\n11/1\tTom\t2.5\tleft',
+  ],
+  [
+    'a spreadsheet whose first column repeats',
+    'Paid\tMaya\nPaid\tLeo\nDue\tInés\nPaid\tTom',
+  ],
+  [
+    'a spreadsheet of pairs',
+    'Player 1\tPlayer 2\tLevel\nMaya\tLeo\tHigh\nInés\tTom\tLow',
+  ],
+  ['CSV', 'Nombre;Nivel\nMaya;alto\nLeo;medio\nInés;bajo\nTom;alto'],
+  [
+    'bullets followed by tabs',
+    'Riverside\n\t•\tMaya\n\t•\tLeo\n\t•\tInés\n\t•\tTom',
+  ],
+  ['crossed-out names', '1. Maya\n2. ~Ben~ Leo\n3. ~Sam~\n4. @~Inés, @~Tom'],
+  ['ratings', 'Maya 3.5\nLeo 4.25\nInés 3,5\nTom 2.0'],
+  ['payment notes', '1. Maya paid\n2. Leo\n3. Inés pagado\n4. Tom'],
+  [
+    'details that start with an emoji',
+    '📅 14 de enero\n📍 La Cañada\n🎾 Maya\n🎾 Leo\n🎾 Inés\n🎾 Tom',
+  ],
+  [
+    'labelled details',
+    'Where: Riverside\n*Nivel:* medio\nMaya\nLeo\nInés\nTom',
+  ],
+  ['a closing request', 'Maya\nLeo\nInés\nTom\nPlease pay first\nGracias'],
+  ['an edited message', 'Maya\nLeo\nInés\nTom \u200e<This message was edited>'],
 ])('reads %s', (_shape, text) => {
   expect(listNames(text)).toEqual(NAMES);
 });
@@ -99,8 +133,20 @@ test('keeps the notes that tell two players apart', () => {
   ]);
 });
 
-test('keeps reserves apart from the players', () => {
-  const text = '1. Maya\n2. Leo\n\nReservas:\n1. Ben\n2. Sam';
+test('joins the first name and surname columns of a spreadsheet', () => {
+  expect(
+    listNames('First name\tLast name\tLevel\nAna\tGil\tHigh\nAna\tRoy\tLow'),
+  ).toEqual(['Ana Gil', 'Ana Roy']);
+});
+
+test.each([
+  'Reservas:',
+  'Reserve list',
+  'Waiting list (2):',
+  'En espera',
+  'Can’t make it:',
+])('keeps the names below "%s" apart from the players', heading => {
+  const text = `1. Maya\n2. Leo\n\n${heading}\n1. Ben\n2. Sam`;
   expect(listNames(text)).toEqual(['Maya', 'Leo']);
   expect(listNames(text, 'reserve')).toEqual(['Ben', 'Sam']);
 });

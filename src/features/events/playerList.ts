@@ -1,5 +1,7 @@
 import {findNameError, getNameKey, normalizeName} from 'features/players';
 
+import {dropDetailColumns} from './playerTable';
+
 /** Far above a group chat message that lists 24 players. */
 export const MAX_PLAYER_LIST_LENGTH = 5000;
 
@@ -13,52 +15,73 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** The start of a copied message: "[10/1/27, 20:15] Maya: " or "10/1/27, 20:15 - Maya: ". */
 const MESSAGE_PREFIX =
   /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d+:\d\d[^-]{0,6}-) ([^:]+): ?/;
+/** Appended by a chat app, as in "<This message was edited>". */
+const MESSAGE_SUFFIX = /<[^<>]* [^<>]*>$/;
 const KEYCAP = /((?:\d\ufe0f?\u20e3)+|\u{1f51f})/gu;
 const EMOJI =
   /(?:[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}✓✗☐★☆]\ufe0f?\u200d?)+/gu;
 const EMOJI_BETWEEN_NAMES = /(\p{L}) ?[🎾🏓🆚] ?(?=\p{L})/gu;
+/** "~Leo~" is shown crossed out, and marks a player who dropped out. */
+const STRIKETHROUGH = /~[^~]*[^~@\s]~/g;
 const TEXT_STYLE = /^```[a-z]*$|[*_`"“”]/g;
 /** "1.", "2)", "#3", "4 -" or "5 ", but not the start of "20:00", "10/1" or "8 pm". */
 const NUMBER_MARKER =
   /^[#(]?\d{1,2}(?!\d|[:./]\d| ?(?:[ap]m|h)\b)(?: ?[.):\-–—º°,;]+| |$|(?=\p{Lu}))/u;
 const BULLET_MARKER = /^(?:[-–—•·●○◦‣⁃>+]|\* |\[[ x]?\])+/i;
 const INLINE_NUMBER = / (?=\d{1,2}[.)] ?\p{L})/gu;
-const SEPARATOR = /[,;|/&、，](?![^(]*\))| (?:and|y|vs\.?|\+) (?!\d)/;
-const NOTE = / ?\(.*\)| [-–—] .*|: .*| ?\+ ?\d$/g;
+const SEPARATOR =
+  /(?:,(?!\d\d?$)|[;|/&、，])(?![^(]*\))| (?:and|y|vs\.?|\+) (?!\d)/;
+/** "(left)", "- late", ": yes", "+1", a rating such as "3.5", or "paid". */
+const NOTE =
+  / ?\(.*\)| [-–—] .*|: .*| ?\+ ?\d$| \d[.,]\d\d?$| (?:paid|pagad[oa])$/gi;
 const EDGE_PUNCTUATION = /^[ @~\-–—:.]+|[ ~\-–—:!?]+$/g;
 const LETTER = /\p{L}/u;
 
 const RESERVE_HEADING =
-  /^(?:reserves?|subs?|substitutes?|wait(?:ing)? ?list|waiting|maybe|out|reservas?|suplentes?|lista de espera|bajas?)(?: ?:|\W*$)/i;
+  /^(?:reserves?(?: list)?|subs?|substitutes?|wait(?:ing)? ?list|waiting|maybe|out|can['’]?t (?:make it|play)|reservas?|suplentes?|(?:lista de|en) espera|bajas?)(?: \(\d+\))?(?: ?:|\W*$)/i;
 /** Times, dates, prices, links, questions, and the words of a title. "Domingo" is also a name. */
 const NOT_A_NAME =
-  /\d[:./-]\d|\d ?(?:[ap]m|h)\b|[€$£?]|https?:|\b(?:americanos?|americana|mexicano|p[aá]del|pickleball|tournament|torneo|pozo|players?|jugador[ae]s|lista?|names?|nombres?|courts?|pistas?|club|tonight|tomorrow|hoy|mañana|see you|nos vemos|(?:mon|tues|wednes|thurs|fri|satur|sun)day|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado)\b/i;
+  /\d[:./-]\d|\d ?(?:[ap]m|h)\b|[€$£?]|https?:|\b(?:americanos?|americana|mexicano|p[aá]del|pickleball|tournament|torneo|pozo|players?|jugador[ae]s|lista?|names?|nombres?|courts?|pistas?|club|tonight|tomorrow|hoy|mañana|see you|nos vemos|please|thanks|por favor|gracias|(?:mon|tues|wednes|thurs|fri|satur|sun)day|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado)\b/i;
+/** A date, time, venue, level or price, introduced by its emoji or its label. */
+const DETAIL_PREFIX =
+  /^[*_]?(?:[📅📆🗓⏰🕐-🕧📍💰💵💶💷]|(?:when|where|date|time|venue|location|level|cost|price|fecha|día|hora|lugar|dónde|nivel|precio)[*_ ]?:)/iu;
 const MARKED_DETAIL = /\d:\d\d|[€$£]|^(?:courts?|pistas?|players|jugadores)\b/i;
 const COLUMN_HEADING = /^(?:names?|nombres?|players?|jugador(?:es)?):?$/i;
 const MAX_NAME_WORD_COUNT = 5;
 
-type Line = {text: string; hasMarker: boolean};
+type Line = {text: string; hasMarker: boolean; isDetail: boolean};
 
 function parseLine(rawText: string): Line {
   const text = normalizeName(
-    rawText.replace(EMOJI_BETWEEN_NAMES, '$1, ').replace(EMOJI, ' '),
+    rawText
+      .replace(STRIKETHROUGH, '')
+      .replace(EMOJI_BETWEEN_NAMES, '$1, ')
+      .replace(EMOJI, ' '),
   );
+  if (DETAIL_PREFIX.test(rawText)) {
+    return {
+      text: text.replace(TEXT_STYLE, ''),
+      hasMarker: false,
+      isDetail: true,
+    };
+  }
   const body = text.replace(BULLET_MARKER, '');
   const unstyled = body.replace(TEXT_STYLE, '').trim();
   const content = unstyled.replace(NUMBER_MARKER, '');
   return {
     text: content.trim(),
     hasMarker: body !== text || content !== unstyled,
+    isDetail: false,
   };
 }
 
 function splitLines(text: string): Line[] {
-  const rawLines = text
-    .replace(KEYCAP, ' 1. ')
-    // A spreadsheet separates the cells of a row with tabs.
-    .replace(/([^\s\d.)*•-])\t+/g, '$1,')
-    .split(LINE_BREAK)
-    .map(normalizeName)
+  const rawLines = dropDetailColumns(
+    text.replace(KEYCAP, ' 1. ').split(LINE_BREAK),
+  )
+    // A remaining tab separates two names, unless it follows a marker.
+    .map(line => line.replace(/([^\s\d.)*•-])\t+/g, '$1, '))
+    .map(line => normalizeName(line).replace(MESSAGE_SUFFIX, ''))
     .filter(line => line !== '');
   const senders = rawLines.flatMap(
     line => MESSAGE_PREFIX.exec(line)?.[1] ?? [],
@@ -134,7 +157,11 @@ function listEntries(listText: string): ListEntry[] {
     const body = line.text.replace(RESERVE_HEADING, '');
     const isLabelled = !line.hasMarker || body.endsWith(':');
     const text = (isLabelled ? removeLabel(body) : body).trim();
-    if (lineIndex < titleLineCount || isProse({...line, text})) {
+    if (
+      lineIndex < titleLineCount ||
+      line.isDetail ||
+      isProse({...line, text})
+    ) {
       return LETTER.test(text) ? [{name: text, exclusion: 'notName'}] : [];
     }
     const isReserve = reserveIndex > 0 && lineIndex >= reserveIndex;
