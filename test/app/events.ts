@@ -17,8 +17,8 @@ const ROUNDS_ROUTE = {
 export async function launchWithEvents(
   states: EventState[],
   initialRoute: InitialRoute = ROUNDS_ROUTE,
+  services = createFakeServices(),
 ) {
-  const services = createFakeServices();
   await seedDatabase(services, async transaction => {
     for (const state of states) {
       const players = state.event.roster.map(entry =>

@@ -17,6 +17,10 @@ test.each<[InitialRoute, string | RegExp]>([
     {name: 'CourtBoard', params: {eventId, roundIndex: 1, courtIndex: 0}},
     '24 points left',
   ],
+  [
+    {name: 'CourtBoard', params: {eventId, roundIndex: 1, courtIndex: 1}},
+    'This game is off',
+  ],
   [{name: 'EventRounds', params: {eventId: 'deleted'}}, 'This night is gone'],
 ])('%j shows %p', async (route, text) => {
   await launchWithEvents([running], route);

@@ -12,9 +12,14 @@ import {
   computeStandings,
   eventSchema,
   findRosterError,
+  finishEvent,
+  isCurrentRoundOutdated,
   listGamePlayerIds,
   lockCurrentRound,
+  reopenEvent,
+  replanCurrentRound,
   setCourtCount,
+  setGameScore,
   setRosterEntry,
   setRoundCount,
   startNextRound,
@@ -85,6 +90,27 @@ describe.each(['americano', 'mexicano'] as const)('%s', type => {
     expect(after.event.rounds[0]).toEqual(before.event.rounds[0]);
   });
 
+  test('a kept round without a score can be paired again after a player left', () => {
+    const locked = lockCurrentRound(
+      playRounds(buildEvent({type, playerCount: 6}), 1),
+    );
+    const outdated = setRosterEntry(locked, {playerId: 'P1', status: 'left'});
+    const replanned = replanCurrentRound(outdated);
+    expect([locked, outdated, replanned].map(isCurrentRoundOutdated)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+    expect(listRoundPlayerIds(replanned.event.rounds[1])).not.toContain('P1');
+  });
+
+  test('a round with a score is never outdated', () => {
+    const scored = scoreRound(buildEvent({type, playerCount: 6}));
+    expect(isCurrentRoundOutdated(setRosterEntry(scored, LATE_ENTRY))).toBe(
+      false,
+    );
+  });
+
   test('a paused player sits out, and plays the first round after returning', () => {
     const started = playRounds(
       buildEvent({type, playerCount: 7, roundCount: 7}),
@@ -131,6 +157,15 @@ test('a late arrival does not rest more often to catch up', () => {
   const before = playRounds(buildEvent({playerCount: 5, roundCount: 16}), 10);
   const {rounds} = setRosterEntry(before, LATE_ENTRY).event;
   expect(countRests(rounds, ['late'])).toEqual([2]);
+});
+
+test('reopening a Mexicano pairs its unstarted round by the corrected scores', () => {
+  const running = playRounds(buildEvent({type: 'mexicano', playerCount: 8}), 1);
+  const correctScore = (state: EventState) =>
+    setGameScore(state, {roundIndex: 0, courtIndex: 0}, {A: 2, B: 22});
+  expect(reopenEvent(correctScore(finishEvent(running, 'total', 0)))).toEqual(
+    correctScore(running),
+  );
 });
 
 test('the round count never drops below the current round', () => {

@@ -130,6 +130,11 @@ export function lockCurrentRound(state: EventState): EventState {
   });
 }
 
+/** Reverts `lockCurrentRound` and plans the rounds that are no longer fixed. */
+export function replanCurrentRound(state: EventState): EventState {
+  return planRounds(updateEvent(state, {lockedRoundCount: 0}));
+}
+
 export function isLastRound(event: EventRecord): boolean {
   return event.currentRoundIndex + 1 >= event.roundCount;
 }
@@ -161,5 +166,5 @@ export function finishEvent(
 }
 
 export function reopenEvent(state: EventState): EventState {
-  return updateEvent(state, {status: 'running', endedAt: null});
+  return applyStandings(updateEvent(state, {status: 'running', endedAt: null}));
 }

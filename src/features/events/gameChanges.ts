@@ -12,7 +12,7 @@ import type {EventGame, EventState, GamePosition} from './schemas';
 
 const POINTS_PER_SERVE_TURN = 4;
 
-export function getGame(
+function getGame(
   state: EventState,
   {roundIndex, courtIndex}: GamePosition,
 ): EventGame {

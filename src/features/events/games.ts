@@ -3,6 +3,7 @@ import {sumScore, ZERO_SCORE} from 'features/scoring';
 import type {
   EventGame,
   EventRecord,
+  EventRound,
   EventState,
   GameKey,
   Pairing,
@@ -25,6 +26,18 @@ export function parseEventGameId(gameId: string): GameKey {
 
 export function listGamePlayerIds({pairA, pairB}: Pairing): string[] {
   return [...pairA, ...pairB];
+}
+
+/** True if `playerIds` are exactly the players who play or rest in `round`. */
+export function hasRoundPlayers(
+  {games, restingIds}: EventRound,
+  playerIds: readonly string[],
+): boolean {
+  const presentIds = [...games.flatMap(listGamePlayerIds), ...restingIds];
+  return (
+    presentIds.length === playerIds.length &&
+    presentIds.every(playerId => playerIds.includes(playerId))
+  );
 }
 
 export function isGameStarted(game: EventGame): boolean {

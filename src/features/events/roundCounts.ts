@@ -1,6 +1,6 @@
 import type {Sport} from 'features/scoring';
 
-import {isGameFinal, listGamePlayerIds, listRoundGames} from './games';
+import {hasRoundPlayers, isGameFinal, listRoundGames} from './games';
 import {getUsedCourtCount, listActiveIds} from './schedule';
 import {MAX_ROUND_COUNT, PLAYERS_PER_COURT, type EventState} from './schemas';
 
@@ -64,12 +64,7 @@ export function findEvenRoundCount(state: EventState): number | null {
     game =>
       game.roundIndex < event.currentRoundIndex && !isGameFinal(event, game),
   );
-  const hasAbsence = rounds.some(
-    round =>
-      [...round.games.flatMap(listGamePlayerIds), ...round.restingIds]
-        .sort()
-        .join() !== [...playerIds].sort().join(),
-  );
+  const hasAbsence = rounds.some(round => !hasRoundPlayers(round, playerIds));
   if (hasSkippedGame || hasAbsence) {
     return null;
   }

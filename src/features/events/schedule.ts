@@ -1,6 +1,6 @@
 import {generateAmericanoRounds} from './americano';
 import {continueAmericanoRounds, planMexicanoRound} from './continuation';
-import {isGameStarted} from './games';
+import {hasRoundPlayers, isGameStarted, listRoundGames} from './games';
 import type {EventRecord, EventRound, EventState} from './schemas';
 import {getMaxCourtCount} from './slots';
 import {computeStandings} from './standings';
@@ -69,5 +69,16 @@ export function isCurrentRoundEqual(
   return (
     JSON.stringify(first.rounds[first.currentRoundIndex]) ===
     JSON.stringify(second.rounds[first.currentRoundIndex])
+  );
+}
+
+/** True if the current round has no point, and was planned for other players or another court count. */
+export function isCurrentRoundOutdated(state: EventState): boolean {
+  const {event} = state;
+  const round = event.rounds[event.currentRoundIndex];
+  return (
+    !listRoundGames(state, event.currentRoundIndex).some(isGameStarted) &&
+    (!hasRoundPlayers(round, listActiveIds(event)) ||
+      round.games.length !== getUsedCourtCount(event))
   );
 }

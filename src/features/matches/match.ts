@@ -12,7 +12,7 @@ import {
 import {MAX_ACTION_COUNT, type Match} from './schemas';
 
 /** A second tap within this interval is part of the first: no rally is this short. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** A match without its action log, as lists show it. */
 export type MatchOverview = Omit<Match, 'actions'> & {

@@ -130,6 +130,8 @@ export const events = {
       one: 'The night now has 1 round',
       other: 'The night now has %{count} rounds',
     },
+    replan: 'Pair round %{number} again',
+    replanHint: 'Uses the players and courts that you have now.',
     skip: 'Go to the next round',
     skipHint: 'Unfinished games count once you enter their score.',
     finishEarly: 'Finish early',
@@ -174,6 +176,8 @@ export const events = {
   },
   board: {
     serves: '%{name} serves · %{count} to go',
+    missingTitle: 'This game is off',
+    missingMessage: 'The round was changed on another of your devices.',
     sunlightOn: 'Turn on sunlight mode',
     sunlightOff: 'Turn off sunlight mode',
     spokenFinal: 'Final: %{first} %{firstPoints}, %{second} %{secondPoints}',

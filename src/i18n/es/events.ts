@@ -13,7 +13,7 @@ export const events: typeof english = {
   points: '%{points} pts',
   pointsPerGame: '%{points} de media',
   pointsLeft: {one: 'Queda 1 punto', other: 'Quedan %{count} puntos'},
-  stage: {coming: 'Por jugar', final: 'Final', skipped: 'No cuenta'},
+  stage: {coming: 'Por jugar', final: 'Terminado', skipped: 'No cuenta'},
   repeat: 'Repetir %{name}',
   saveFailed:
     'El torneo aún no se ha guardado. Libera espacio; seguimos intentándolo.',
@@ -97,7 +97,7 @@ export const events: typeof english = {
     backToRound: 'Volver a la ronda %{number}',
     hint: 'Toca un marcador para anotarlo, o una pista para contar punto a punto.',
     gamePoints: 'A %{count} puntos',
-    resting: 'Descansan',
+    resting: 'Descanso',
     versus: '%{first} contra %{second}',
     versusShort: 'vs',
     openBoard: 'Pista %{number}, %{game}. Abrir el marcador',
@@ -133,6 +133,8 @@ export const events: typeof english = {
       one: 'El torneo tiene ahora 1 ronda',
       other: 'El torneo tiene ahora %{count} rondas',
     },
+    replan: 'Rehacer la ronda %{number}',
+    replanHint: 'Con los jugadores y las pistas que hay ahora.',
     skip: 'Pasar a la siguiente ronda',
     skipHint: 'Los partidos sin terminar cuentan cuando anotes su resultado.',
     finishEarly: 'Terminar antes',
@@ -180,9 +182,12 @@ export const events: typeof english = {
   },
   board: {
     serves: 'Saca %{name} · %{count} más',
+    missingTitle: 'Este partido ya no se juega',
+    missingMessage: 'La ronda se cambió en otro de tus dispositivos.',
     sunlightOn: 'Activar el modo sol',
     sunlightOff: 'Desactivar el modo sol',
-    spokenFinal: 'Final: %{first} %{firstPoints}, %{second} %{secondPoints}',
+    spokenFinal:
+      'Resultado final: %{first} %{firstPoints}, %{second} %{secondPoints}',
   },
   podium: {
     winner: '%{name} se lleva el torneo',

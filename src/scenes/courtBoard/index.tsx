@@ -1,17 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
 import {EventContent} from 'components/EventContent';
 import {EventSaveBanner} from 'components/EventSaveBanner';
 import {PlayScreen} from 'components/PlayScreen';
 import {ScorePanel} from 'components/ScorePanel';
+import {Screen} from 'components/Screen';
 import {ServeBall} from 'components/ServeBall';
 import {Tag} from 'components/Tag';
 import {Text} from 'components/Text';
 import {UndoButton} from 'components/UndoButton';
-import {getGame, type EventGame, type EventRecord} from 'features/events';
+import {
+  listRoundGames,
+  type EventGame,
+  type EventRecord,
+} from 'features/events';
 import type {Team} from 'features/scoring';
 import {translate} from 'i18n';
 import {useRouteParams} from 'scenes/navigation/routes';
@@ -110,11 +117,31 @@ function Board({
   );
 }
 
-export default function CourtBoard(): ReactElement {
-  const gameKey = useRouteParams<'CourtBoard'>();
+/** Another device can drop the court or the round while the board is open. */
+function MissingGame(): ReactElement {
   return (
-    <EventContent eventId={gameKey.eventId}>
-      {state => <Board event={state.event} game={getGame(state, gameKey)} />}
+    <Screen title={translate('events.title')}>
+      <EmptyState
+        icon={Shuffle}
+        title={translate('events.board.missingTitle')}
+        message={translate('events.board.missingMessage')}
+      />
+    </Screen>
+  );
+}
+
+export default function CourtBoard(): ReactElement {
+  const {eventId, roundIndex, courtIndex} = useRouteParams<'CourtBoard'>();
+  return (
+    <EventContent eventId={eventId}>
+      {state => {
+        const game = listRoundGames(state, roundIndex).at(courtIndex);
+        return game ? (
+          <Board event={state.event} game={game} />
+        ) : (
+          <MissingGame />
+        );
+      }}
     </EventContent>
   );
 }

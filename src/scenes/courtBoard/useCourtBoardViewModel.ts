@@ -10,6 +10,7 @@ import {
   type EventGame,
   type EventRecord,
 } from 'features/events';
+import {DOUBLE_TAP_INTERVAL_MS} from 'features/matches';
 import {getOpponent, sumScore, type Team} from 'features/scoring';
 import {usePlayerNames} from 'hooks/usePlayerNames';
 import {useScoreFeedback} from 'hooks/useScoreFeedback';
@@ -18,9 +19,6 @@ import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {translate} from 'i18n';
 import {formatPair} from 'i18n/eventText';
 import {useStackNavigation} from 'scenes/navigation/routes';
-
-/** No rally is this short, so a second tap within it is an accident. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export type CourtBoardViewModel = {
   game: EventGame;

@@ -25,11 +25,7 @@ function RoundHeading({viewModel}: RoundPanelProps): ReactElement {
   return (
     <View className="gap-1">
       <View className="-mr-2 flex-row items-center">
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={1.3}
-          className="flex-1">
+        <Text role="heading" variant="title" className="flex-1">
           {translate('events.round', {number: shownRoundIndex + 1})}{' '}
           <Text variant="heading" tone="muted" maxFontSizeMultiplier={1.3}>
             {translate('events.play.of', {count: event.roundCount})}

@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
@@ -15,6 +16,7 @@ import {
   countPlayedRounds,
   findEvenRoundCount,
   hasUnequalGameCounts,
+  isCurrentRoundOutdated,
   isLastRound,
   listPendingCourtIndexes,
   MAX_ROUND_COUNT,
@@ -34,6 +36,17 @@ function MenuPage({viewModel}: PageProps): ReactElement {
   const isRunning = event.status === 'running';
   return (
     <View>
+      {isRunning && isCurrentRoundOutdated(state) && (
+        <ListRow
+          icon={Shuffle}
+          title={translate('events.menu.replan', {
+            number: event.currentRoundIndex + 1,
+          })}
+          subtitle={translate('events.menu.replanHint')}
+          trailing={null}
+          onPress={viewModel.replanRound}
+        />
+      )}
       {isRunning && event.roundCount < MAX_ROUND_COUNT && (
         <ListRow
           icon={ListPlus}

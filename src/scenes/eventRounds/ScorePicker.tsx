@@ -65,9 +65,7 @@ export function ScorePicker({
                   ? 'border-accent bg-accent'
                   : 'border-controlBorder bg-surface',
               )}>
-              <Text variant="figure" maxFontSizeMultiplier={1.3}>
-                {points}
-              </Text>
+              <Text variant="figure">{points}</Text>
             </View>
           </Pressable>
         ))}

@@ -91,6 +91,17 @@ test('a larger night stays editable without Pro', async () => {
   expect(await screen.findByLabelText('Pause Zoe')).toBeOnTheScreen();
 });
 
+test('a round that was kept by mistake is paired again from the menu', async () => {
+  await launchWithEvents([buildEvent({playerCount: 5})]);
+  await pressControl('Players and courts');
+  await pressControl('Remove P1');
+  await pressControl('Yes: keep its pairs');
+  await pressControl('Back');
+  await pressControl('Night options');
+  await pressControl(/^Pair round 1 again/);
+  expect(screen.queryByText(/P1/)).toBeNull();
+});
+
 test('the fourth player cannot be removed', async () => {
   await launchWithEvents([buildEvent()]);
   await pressControl('Players and courts');

@@ -8,6 +8,7 @@ import {
   hasUnequalGameCounts,
   isLastRound,
   reopenEvent,
+  replanCurrentRound,
   setGameScore,
   setRanking,
   setRoundCount,
@@ -46,6 +47,7 @@ export type EventRoundsViewModel = {
   saveScore(game: EventGame, score: TeamScore): void;
   changeRanking(ranking: EventRecord['ranking']): void;
   changeRoundCount(roundCount: number): void;
+  replanRound(): void;
   /** Starts the next round; after the last one, finishes the event or asks how to rank it. */
   advanceRound(): void;
   finishWithRanking(ranking: EventRecord['ranking']): void;
@@ -122,6 +124,7 @@ export function useEventRoundsViewModel(
       const text = translate('events.menu.roundCountChanged', {count});
       dispatch(showNotice({text, tone: 'success'}));
     },
+    replanRound: () => applyAndShowCurrentRound(replanCurrentRound),
     advanceRound() {
       if (!isLastRound(event)) {
         applyAndShowCurrentRound(startNextRound);

@@ -47,9 +47,7 @@ export function NightCard({
             )}
           </Text>
         </View>
-        <Text variant="figure" maxFontSizeMultiplier={1.5}>
-          {event.name}
-        </Text>
+        <Text variant="figure">{event.name}</Text>
         <View className="flex-row items-center gap-2">
           <Icon icon={Crown} color={colors.highlight} size={18} />
           <Text variant="bodyStrong" className="flex-1">

@@ -33,9 +33,7 @@ function EventCard({event}: {event: EventRecord}): ReactElement {
       </View>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="figure" maxFontSizeMultiplier={1.5}>
-            {event.name}
-          </Text>
+          <Text variant="figure">{event.name}</Text>
           <Text variant="caption" tone="secondary">
             {details}
           </Text>

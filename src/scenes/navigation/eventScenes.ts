@@ -12,11 +12,7 @@ export type EventRoutes = {
 
 export const eventScenes: SceneDefinitions<EventRoutes> = {
   EventSetup: {load: () => require('scenes/eventSetup')},
-  // Frozen, so that a point on the Court Board does not render the standings behind it.
-  EventRounds: {
-    load: () => require('scenes/eventRounds'),
-    options: {freezeOnBlur: true},
-  },
+  EventRounds: {load: () => require('scenes/eventRounds')},
   EventPlayers: {load: () => require('scenes/eventPlayers')},
   // A swipe from the edge during play would leave the scene by accident.
   CourtBoard: {

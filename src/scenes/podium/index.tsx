@@ -6,11 +6,11 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import {Avatar} from 'components/Avatar';
+import {BackButton} from 'components/BackButton';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {EventContent} from 'components/EventContent';
 import {EventSaveBanner} from 'components/EventSaveBanner';
-import {BackButton} from 'components/BackButton';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
@@ -20,14 +20,13 @@ import type {EventState} from 'features/events';
 import {useImageExport} from 'hooks/useImageExport';
 import {translate} from 'i18n';
 import {useRouteParams} from 'scenes/navigation/routes';
-import {gradients} from 'theme/tokens';
+import {breakpoints, gradients} from 'theme/tokens';
 
 import {PodiumPoster, POSTER_PIXEL_SIZE} from './PodiumPoster';
 import {PodiumSteps} from './PodiumSteps';
 import {usePodiumViewModel, type PodiumPlayer} from './usePodiumViewModel';
 
-/** Below this window height the steps shrink, so that all three show without scrolling. */
-const MIN_FULL_SIZE_HEIGHT = 700;
+/** In a short window the steps shrink, so that all three show without scrolling. */
 const COMPACT_SCALE = 0.72;
 
 function PlayerRow({player}: {player: PodiumPlayer}): ReactElement {
@@ -49,10 +48,10 @@ function PodiumScreen({state}: {state: EventState}): ReactElement {
   const viewModel = usePodiumViewModel(state);
   const {viewRef, isExporting, shareImage, saveImage} =
     useImageExport(POSTER_PIXEL_SIZE);
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useWindowDimensions().height < breakpoints.short;
   return (
     <View className="flex-1">
-      {/* The screen covers the poster, which must be laid out within the window to be captured. */}
+      {/* Both platforms capture a view by drawing its own subtree, so the screen may cover the poster. */}
       <View aria-hidden className="absolute" style={{pointerEvents: 'none'}}>
         <PodiumPoster ref={viewRef} viewModel={viewModel} />
       </View>
@@ -95,7 +94,6 @@ function PodiumScreen({state}: {state: EventState}): ReactElement {
           <Text
             role="heading"
             variant={isCompact ? 'figure' : 'display'}
-            maxFontSizeMultiplier={1.3}
             className="pt-1 text-center">
             {viewModel.headline}
           </Text>
