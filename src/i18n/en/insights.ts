@@ -137,6 +137,8 @@ export const insights = {
         'A set can’t end %{score}. It goes to %{games} games with a lead of two, or ends %{longGames}–%{shortGames} or %{longGames}–%{games}.',
       impossibleSuperTiebreak:
         'A super tie-break can’t end %{score}. It stops at 10, or at the first lead of two after that.',
+      superTiebreakOff:
+        '%{score} looks like a super tie-break. Turn on “%{rule}” in the rules.',
       impossibleGame:
         'A game can’t end %{score}. It stops at %{points}, or at the first lead of two after that.',
       impossibleTiebreak:

@@ -140,6 +140,8 @@ export const insights: typeof english = {
         'Un set no puede acabar %{score}. Se gana con %{games} juegos y dos de diferencia, o por %{longGames}–%{shortGames} o %{longGames}–%{games}.',
       impossibleSuperTiebreak:
         'Un súper tie-break no puede acabar %{score}. Termina en 10 o, después, con la primera diferencia de dos.',
+      superTiebreakOff:
+        '%{score} parece un súper tie-break. Activa «%{rule}» en las reglas.',
       impossibleGame:
         'Un juego no puede acabar %{score}. Termina en %{points} o, después, con la primera diferencia de dos.',
       impossibleTiebreak:

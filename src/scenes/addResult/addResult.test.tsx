@@ -39,6 +39,19 @@ test('an impossible score is refused with the reason', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a super tie-break typed as a third set names the rule to turn on', async () => {
+  await launchAddResult();
+  await typeScore('Set 1', '6', '4');
+  await typeScore('Set 2', '3', '6');
+  await typeScore('Set 3', '10', '8');
+
+  await pressControl('Save result');
+
+  expect(
+    screen.getByText(/^10–8 looks like a super tie-break/),
+  ).toBeOnTheScreen();
+});
+
 test('a failed write is reported and keeps the typed score', async () => {
   const {databaseFiles} = await launchAddResult();
   await pressControl('Pickleball', 'radio');

@@ -1,5 +1,6 @@
 import {
   isSuperTiebreakIndex,
+  parseResultEntry,
   type EntryError,
   type SetEntry,
 } from 'features/insights';
@@ -20,6 +21,12 @@ export function formatEntryError(
     return translate('insights.addResult.error.impossibleGame', {
       score,
       points: rules.gameTo,
+    });
+  }
+  if ('sets' in parseResultEntry({...rules, superTiebreak: true}, entries)) {
+    return translate('insights.addResult.error.superTiebreakOff', {
+      score,
+      rule: translate('match.rules.superTiebreak'),
     });
   }
   return isSuperTiebreakIndex(rules, error.setIndex)
