@@ -32,7 +32,7 @@ export function BadgeTile({
         variant={isCompact ? 'footnoteStrong' : 'captionStrong'}
         tone={isBadgeUnlocked(badge) ? 'primary' : 'secondary'}
         maxFontSizeMultiplier={1.3}
-        className="pt-1.5 text-center">
+        className="self-stretch pt-1.5 text-center">
         {name}
       </Text>
       {!isCompact && (

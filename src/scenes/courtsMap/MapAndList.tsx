@@ -9,7 +9,6 @@ import {Text} from 'components/Text';
 import type {CourtSummary} from 'features/courts';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {formatNumber, translate} from 'i18n';
-import {breakpoints} from 'theme/tokens';
 
 import {CourtMap} from './CourtMap';
 import {CourtRow} from './CourtRow';
@@ -38,7 +37,8 @@ function MapCard({viewModel}: {viewModel: CourtsMapViewModel}): ReactElement {
 
 /** The map stays outside the list, so that their gestures do not compete. */
 export function MapAndList({courts, viewModel}: MapAndListProps): ReactElement {
-  const isSideBySide = useWindowDimensions().width >= breakpoints.wide;
+  const {width, height} = useWindowDimensions();
+  const isSideBySide = width > height;
   const hasPins = viewModel.pinIndex.courts.length > 0;
   return (
     <View

@@ -21,16 +21,16 @@ export function BarRow({
 }: BarRowProps): ReactElement {
   return (
     <View accessible className="gap-1">
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+      <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
+        <Text variant="bodyStrong" className="shrink grow">
           {label}
         </Text>
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
-          {detail}
-        </Text>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
-          {value}
-        </Text>
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+          <Text variant="bodyStrong">{value}</Text>
+        </View>
       </View>
       <View className="h-1.5 rounded-full bg-controlBorder">
         <View

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
@@ -25,6 +26,9 @@ import {
   type MatchSummaryViewModel,
   type Summary,
 } from './useMatchSummaryViewModel';
+
+/** In a narrower window, large text leaves no room for an icon in the footer. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 type SummaryContentProps = {
   summary: Summary;
@@ -92,6 +96,7 @@ function SummaryContent({
 
 export default function MatchSummary(): ReactElement {
   const viewModel = useMatchSummaryViewModel();
+  const isNarrow = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   const hasMatch = Boolean(viewModel.summaryQuery.data);
   return (
     <Screen
@@ -117,7 +122,7 @@ export default function MatchSummary(): ReactElement {
             />
             <Button
               label={translate('insights.story')}
-              icon={Image}
+              icon={isNarrow ? undefined : Image}
               onPress={viewModel.openStory}
               className="flex-1"
             />
