@@ -1,4 +1,4 @@
-import {createRandom, shuffleItems, type Random} from 'features/random';
+import {createRandom, shuffleItems} from 'features/random';
 
 import {balanceOpponents} from './opponentSearch';
 import {createPairSequence} from './pairSequence';
@@ -14,6 +14,12 @@ import {WHIST_BASE_ROUNDS} from './whistBaseRounds';
 import {addGroupElements, getGroupOrder} from './whistGroup';
 
 const MAX_SEARCHED_PLAYER_COUNT = 11;
+
+/**
+ * The searches over player indexes never use the event's seed, which only assigns
+ * players and courts. So fairness is equal for every seed, and one test covers all.
+ */
+const SEARCH_SEED = 1;
 
 type AmericanoOptions = {
   playerIds: string[];
@@ -51,10 +57,11 @@ function assertOptions(options: AmericanoOptions): void {
   }
 }
 
-function createSlotRounds(
-  {playerIds, courtCount, roundCount}: AmericanoOptions,
-  random: Random,
-): Slots[] {
+function createSlotRounds({
+  playerIds,
+  courtCount,
+  roundCount,
+}: AmericanoOptions): Slots[] {
   const playerCount = playerIds.length;
   const slotCount = courtCount * PLAYERS_PER_COURT;
   const roundIndexes = [...Array(roundCount).keys()];
@@ -71,6 +78,7 @@ function createSlotRounds(
     );
   }
 
+  const random = createRandom(SEARCH_SEED);
   const searchedRounds =
     courtCount === 1 && playerCount <= MAX_SEARCHED_PLAYER_COUNT
       ? searchSingleCourtRounds(playerCount, roundCount, random)
@@ -97,7 +105,7 @@ export function generateAmericanoRounds(
   assertOptions(options);
   const random = createRandom(options.seed);
   const playerIds = shuffleItems(options.playerIds, random);
-  return createSlotRounds(options, random).map(slots => {
+  return createSlotRounds(options).map(slots => {
     const {games, restingIds} = createRound(playerIds, slots);
     // Both constructions would keep one player on the first court.
     return {games: shuffleItems(games, random), restingIds};
