@@ -64,6 +64,8 @@ function PairNames({game, team}: {game: EventGame; team: Team}): ReactElement {
           variant="bodyStrong"
           tone={playerId === MY_PLAYER_ID ? 'teamA' : 'primary'}
           numberOfLines={1}
+          // The end of a name tells namesakes apart.
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.4}
           className={clsx(team === 'B' && 'text-right')}>
           {getPlayerName(playerId)}

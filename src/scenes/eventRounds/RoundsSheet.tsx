@@ -116,6 +116,9 @@ function FinishPage({viewModel}: PageProps): ReactElement {
   return (
     <>
       <Text tone="secondary">{translate('events.finish.unequal')}</Text>
+      {listPendingCourtIndexes(state).length > 0 && (
+        <Text tone="secondary">{translate('events.finish.early')}</Text>
+      )}
       <Button
         label={translate('events.finish.perGame')}
         onPress={() => finishWithRanking('perGame')}
