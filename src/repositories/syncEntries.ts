@@ -76,7 +76,8 @@ function deleteRows(
 ): Promise<unknown> {
   switch (type) {
     case 'player':
-      return transaction.executeSql('DELETE FROM players WHERE id = ?', [id]);
+      // `applyPlayerDeletions` decides once the edits to their matches have arrived too.
+      return Promise.resolve();
     case 'court':
       return transaction.executeSql('DELETE FROM courts WHERE id = ?', [id]);
     case 'match':

@@ -12,6 +12,7 @@ import {
 } from 'repositories/matches';
 import {getMatchHealth, saveMatchHealth} from 'repositories/matchHealth';
 import {getLiveMatch} from 'repositories/matchQueries';
+import {mergePlayerRecords} from 'repositories/playerMerge';
 import {listPlayers, savePlayer} from 'repositories/players';
 import {markRecordDeleted} from 'repositories/revisions';
 import {buildPlayer} from 'test/builders/database';
@@ -163,6 +164,31 @@ test('a deletion elsewhere also deletes the health values here', async () => {
   );
   await syncDevices(devices);
   expect(await getMatchHealth(phone.healthDatabase, 'match-1')).toBeNull();
+});
+
+describe('a player who is merged into another', () => {
+  const listPlayerIds = async ({database}) =>
+    (await listPlayers(database)).map(player => player.id);
+
+  beforeEach(async () => {
+    await saveEveryRecordType(phone);
+    await syncDevices(devices);
+    await phone.writeRecords(async transaction => {
+      await savePlayer(transaction, buildPlayer('noor'));
+      await mergePlayerRecords(transaction, 'leo', 'noor');
+    });
+  });
+
+  test('is deleted on another device', async () => {
+    await syncDevices(devices);
+    expect(await listPlayerIds(tablet)).toEqual(['ines', 'me', 'noor']);
+  });
+
+  test('stays when another device has given them a new match', async () => {
+    await tablet.addMatch(buildWonMatch('match-2'));
+    await syncDevices(devices);
+    expect(await listPlayerIds(phone)).toEqual(['ines', 'leo', 'me', 'noor']);
+  });
 });
 
 test('a live match does not reach another device', async () => {

@@ -28,6 +28,7 @@ test.each([
   ['foreign', '{"version":1,"entries":[]}'],
   ['foreign', 'null'],
   ['truncated', TEXT.slice(0, -10)],
+  ['damaged', TEXT.replace('"version":1', '"version":"1"')],
   ['newerVersion', TEXT.replace('"version":1', '"version":2')],
   ['damaged', TEXT.replace('"isRemoved":false', '"isRemoved":"no"')],
   ['damaged', TEXT.replace('"id":"ines"', '"id":"leo"')],

@@ -24,10 +24,12 @@ const healthEntrySchema = matchHealthSchema.extend({
 
 const headerSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  version: z.int().positive(),
+  // An invalid version is damage, which `bodySchema` reports.
+  version: z.number().catch(FORMAT_VERSION),
 });
 
 const bodySchema = z.object({
+  version: z.literal(FORMAT_VERSION),
   createdAt: timestampSchema.max(8.64e15),
   entries: z.array(z.unknown()),
   health: z.array(healthEntrySchema),
@@ -114,7 +116,7 @@ function parseBackupJson(json: unknown): BackupResult {
     }
     entries.push(entry);
   }
-  return {backup: {...body, entries}};
+  return {backup: {createdAt: body.createdAt, entries, health: body.health}};
 }
 
 export function parseBackup(fileText: string): BackupResult {

@@ -7,7 +7,7 @@ const rowsSchema = z.array(z.tuple([z.int()], z.unknown()));
 
 /**
  * Stores timed items as rows of `[deltaMs, ...fields]`, where `deltaMs` counts
- * from the previous item. That is a fifth of the size of the objects as JSON.
+ * from the previous item. As objects, they would be most of a file's size.
  */
 export function createTimelineCodec<Item extends Timed>(
   itemsSchema: z.ZodType<Item[], Item[]>,

@@ -4,7 +4,7 @@ export const backup = {
   save: {
     title: 'Save a backup',
     hint: 'One file with all your matches, nights, players and courts. It’s also how you move between iPhone and Android.',
-    never: 'No backup saved from this device yet',
+    never: 'None saved from here yet',
     last: 'Last saved: %{time}',
     health: 'Include health values',
     healthHint:

@@ -14,7 +14,7 @@ export const sync = {
     other: '%{number} matches are back',
   },
   crewBackup: {
-    text: 'You own a crew and sync is off. Save a backup, or a lost phone loses you the crew.',
+    text: 'You own a crew and sync is off. A backup keeps it yours if you lose this phone.',
     action: 'Save a backup',
   },
   heading: {

@@ -1,7 +1,7 @@
 import type {sync as english} from 'i18n/en/sync';
 
 export const sync: typeof english = {
-  title: 'Sincronización y copia',
+  title: 'Nube y copias',
   provider: {icloud: 'iCloud', googleDrive: 'Google Drive'},
   manage: 'Copia, exportación y borrado',
   switch: 'Sincronizar con %{provider}',
@@ -17,7 +17,7 @@ export const sync: typeof english = {
     other: '%{number} partidos recuperados',
   },
   crewBackup: {
-    text: 'Administras un grupo y no sincronizas. Guarda una copia o, si pierdes el móvil, perderás el grupo.',
+    text: 'Administras un grupo y no sincronizas. Con una copia seguirá siendo tuyo si pierdes el móvil.',
     action: 'Guardar copia',
   },
   heading: {

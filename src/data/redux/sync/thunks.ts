@@ -7,7 +7,9 @@ import type {AppThunk} from 'data/redux/types';
 import type {Entry, SyncStatus} from 'features/sync';
 import {formatNumber, translate} from 'i18n';
 import {eraseCrewData} from 'repositories/crewAccess';
+import {saveCrewsMuted} from 'repositories/crewPreferences';
 import {eraseDatabases} from 'repositories/eraseData';
+import {saveLeaderboardOptIn} from 'repositories/leaderboards';
 import {
   getSyncState,
   updateSyncState,
@@ -121,6 +123,8 @@ export function eraseAllData(scope: EraseScope): AppThunk {
         await eraseCloud(services.syncStore);
       }
       await eraseCrewData(database, services);
+      await saveCrewsMuted(services.keyValueStorage, false);
+      await saveLeaderboardOptIn(services.keyValueStorage, false);
       const {isEnabled} = await getSyncState(database);
       // With sync on, the cloud's records would return at once.
       await eraseDatabases(context, {
