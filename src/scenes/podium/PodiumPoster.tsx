@@ -17,6 +17,9 @@ const POSTER_SIZE = {width: 315, height: 560};
 /** Two columns of three fit below the steps. */
 const MAX_OTHER_PLAYER_COUNT = 6;
 
+/** A longer headline, which names two winners, needs a smaller font to fit three lines. */
+const MAX_LARGE_HEADLINE_LENGTH = 55;
+
 type PodiumPosterProps = {viewModel: PodiumViewModel; ref: Ref<View>};
 
 /** The exported image: the podium at a fixed size, without animation. */
@@ -35,11 +38,14 @@ export function PodiumPoster({
       <View
         className="self-center rounded-[5px] bg-highlight px-2.5 py-0.5"
         style={{transform: SKEW_TRANSFORM}}>
-        <FixedText size={10} color={colors.black}>
+        <FixedText size={10} numberOfLines={1} color={colors.black}>
           {viewModel.eventName.toUpperCase()}
         </FixedText>
       </View>
-      <FixedText size={22} numberOfLines={3} style={{textAlign: 'center'}}>
+      <FixedText
+        size={viewModel.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 17 : 22}
+        numberOfLines={3}
+        style={{textAlign: 'center'}}>
         {viewModel.headline}
       </FixedText>
       <FixedText size={12} weight="regular" style={{textAlign: 'center'}}>

@@ -88,7 +88,7 @@ function PodiumScreen({state}: {state: EventState}): ReactElement {
         }>
         <EventSaveBanner />
         <View className="items-center gap-1">
-          <View className="flex-row">
+          <View className="max-w-full flex-row">
             <Tag label={viewModel.eventName} />
           </View>
           <Text
