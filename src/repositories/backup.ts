@@ -36,9 +36,6 @@ type ImportPlan = {
   counts: ImportCounts;
 };
 
-/** A player who was merged into another, and a crew that was left, stay deleted. */
-const UNRESTORED_TYPES: Entry['type'][] = ['player', 'crew'];
-
 /** The text of a backup file with every record except the live match. */
 export async function exportBackup(
   {database, healthDatabase, services}: BackupContext,
@@ -109,8 +106,9 @@ async function planImport(
   const entries: Entry[] = [];
   for (const backupEntry of backup.entries) {
     const local = await getLocalVersions(database, backupEntry);
+    // A crew that the user left needs a new invitation, so it stays deleted.
     const entry =
-      local.state === 'deleted' && !UNRESTORED_TYPES.includes(backupEntry.type)
+      local.state === 'deleted' && backupEntry.type !== 'crew'
         ? supersedeDeletion(backupEntry, local, deviceId)
         : backupEntry;
     const {isValueNewer, isLineupNewer} = decideMerge(local, entry);

@@ -76,8 +76,7 @@ function deleteRows(
 ): Promise<unknown> {
   switch (type) {
     case 'player':
-      // `applyPlayerDeletions` decides once the edits to their matches have arrived too.
-      return Promise.resolve();
+      return transaction.executeSql('DELETE FROM players WHERE id = ?', [id]);
     case 'court':
       return transaction.executeSql('DELETE FROM courts WHERE id = ?', [id]);
     case 'match':

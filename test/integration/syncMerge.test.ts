@@ -166,28 +166,18 @@ test('a deletion elsewhere also deletes the health values here', async () => {
   expect(await getMatchHealth(phone.healthDatabase, 'match-1')).toBeNull();
 });
 
-describe('a player who is merged into another', () => {
-  const listPlayerIds = async ({database}) =>
-    (await listPlayers(database)).map(player => player.id);
-
-  beforeEach(async () => {
-    await saveEveryRecordType(phone);
-    await syncDevices(devices);
-    await phone.writeRecords(async transaction => {
-      await savePlayer(transaction, buildPlayer('noor'));
-      await mergePlayerRecords(transaction, 'leo', 'noor');
-    });
+test('a player who is merged away keeps their name for a concurrent match', async () => {
+  await saveEveryRecordType(phone);
+  await syncDevices(devices);
+  await phone.writeRecords(async transaction => {
+    await savePlayer(transaction, buildPlayer('noor'));
+    await mergePlayerRecords(transaction, 'leo', 'noor');
   });
-
-  test('is deleted on another device', async () => {
-    await syncDevices(devices);
-    expect(await listPlayerIds(tablet)).toEqual(['ines', 'me', 'noor']);
-  });
-
-  test('stays when another device has given them a new match', async () => {
-    await tablet.addMatch(buildWonMatch('match-2'));
-    await syncDevices(devices);
-    expect(await listPlayerIds(phone)).toEqual(['ines', 'leo', 'me', 'noor']);
+  await tablet.addMatch(buildWonMatch('match-2'));
+  await syncDevices(devices);
+  expect(await listPlayers(tablet.database)).toContainEqual({
+    ...buildPlayer('leo', 'Leo'),
+    isRemoved: true,
   });
 });
 

@@ -15,7 +15,6 @@ import {
   queueMissingCopies,
 } from 'repositories/syncFiles';
 import {mergeEntry} from 'repositories/syncMerge';
-import {applyPlayerDeletions} from 'repositories/syncPlayers';
 import {claimLocalChanges} from 'repositories/syncVersions';
 
 /** A tap's write waits for at most one transaction of this many entries. */
@@ -29,7 +28,7 @@ type DownloadStatus = Extract<
 export type DownloadListener = {
   /** `ratio` is from 0 to 1. It is called only when there are files to read. */
   onProgress(ratio: number): void;
-  onRecordChange(change: Pick<Entry, 'type' | 'value'>): void;
+  onRecordChange(entry: Entry): void;
 };
 
 /** Resolves with false when an entry was deferred. */
@@ -142,8 +141,5 @@ export async function downloadChanges(
     return 'waitingForFiles';
   }
   await queueMissingCopies(database);
-  if ((await applyPlayerDeletions(database)) > 0) {
-    listener.onRecordChange({type: 'player', value: null});
-  }
   return statuses.includes('damagedFile') ? 'damagedFile' : 'synced';
 }
