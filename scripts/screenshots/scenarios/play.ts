@@ -122,7 +122,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'error',
-    sample: 1,
+    sample: 3,
     async run(page, captureState) {
       await waitForText(page, 'Last match');
       await setPreviewChoice(page, 'disk', 'unreadable');

@@ -19,6 +19,7 @@ type PlayerSlotProps = {
   onPress(): void;
 };
 
+/** Two share a wrapping row; with a long name or large text each takes its own line. */
 export function PlayerSlot({
   name,
   label,
@@ -32,7 +33,7 @@ export function PlayerSlot({
       aria-label={label}
       onPress={onPress}
       className={clsx(
-        'min-h-12 flex-1 flex-row items-center gap-2 rounded-md border px-2 active:opacity-60',
+        'min-h-12 min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-md border px-2 active:opacity-60',
         name === null
           ? 'border-dashed border-textMuted/50'
           : 'border-solid border-surface bg-surface',
@@ -46,7 +47,7 @@ export function PlayerSlot({
         variant="bodyStrong"
         tone={name === null ? 'secondary' : 'primary'}
         numberOfLines={1}
-        className="flex-1">
+        className="shrink grow">
         {name ?? translate('match.addPlayer')}
       </Text>
       {isServing && <ServeBall />}

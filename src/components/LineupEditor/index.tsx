@@ -66,7 +66,7 @@ export function LineupEditor({
           <Text variant="label" tone={`team${team}`}>
             {translate(`match.team.${team}`)}
           </Text>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {lineup[team].map((_id, playerIndex) =>
               renderSlot({team, playerIndex}),
             )}

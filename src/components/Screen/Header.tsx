@@ -29,7 +29,7 @@ export function TabHeader({
 }: HeaderProps & {overline?: string}): ReactElement {
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 py-1">
-      <View className="flex-1">
+      <View className="shrink" style={{marginRight: 'auto'}}>
         {overline !== undefined && (
           <Text variant="caption" tone="secondary" numberOfLines={1}>
             {overline}

@@ -13,7 +13,7 @@ export const home: typeof english = {
   newNight: 'Nuevo torneo',
   newNightHint: 'Americano · Mexicano',
   rematch: 'Revancha',
-  rematchHint: 'Mismos jugadores y reglas',
+  rematchHint: 'Mismo rival y reglas',
   resume: 'Seguir el partido',
   live: 'En juego',
   liveOnWatch: 'En juego en el reloj',

@@ -26,7 +26,8 @@ export default function History(): ReactElement {
             variant="caption"
             tone="secondary"
             maxFontSizeMultiplier={1.3}
-            className="max-w-[50%] text-right">
+            numberOfLines={2}
+            className="flex-1 text-right">
             {viewModel.countText}
           </Text>
           <IconButton

@@ -41,7 +41,7 @@ export function useHistoryViewModel(): HistoryViewModel {
     null,
   );
   const sport = filter === 'all' || filter === 'nights' ? undefined : filter;
-  const {data: counts} = useCountMatchesQuery({sport});
+  const {data: counts, refetch: refetchCounts} = useCountMatchesQuery({sport});
   const {currentData, isError, refetch, hasNextPage, fetchNextPage} =
     useListMatchesInfiniteQuery({sport});
   const rows = useMemo(
@@ -69,7 +69,11 @@ export function useHistoryViewModel(): HistoryViewModel {
             translate('history.wonCount', {count: counts.wonCount}),
           )
         : null,
-    rowsQuery: {data: rows, isError, refetch},
+    rowsQuery: {
+      data: rows,
+      isError,
+      refetch: () => Promise.all([refetch(), refetchCounts()]),
+    },
     deletionMessage: matchToDelete && formatDeletionMessage(matchToDelete),
     setFilter,
     loadNextPage: () => hasNextPage && fetchNextPage(),

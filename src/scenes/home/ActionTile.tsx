@@ -13,6 +13,7 @@ type ActionTileProps = {
   onPress(): void;
 };
 
+/** Two share a wrapping row; with large text each takes its own line. */
 export function ActionTile({
   icon,
   iconColor,
@@ -25,7 +26,7 @@ export function ActionTile({
       aria-label={title}
       accessibilityHint={subtitle}
       onPress={onPress}
-      className="flex-1">
+      className="min-w-[48%] max-w-full grow">
       <Icon icon={icon} color={iconColor} size={23} />
       <Text variant="heading" className="mt-2">
         {title}

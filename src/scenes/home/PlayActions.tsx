@@ -33,7 +33,7 @@ export function PlayActions({
         <HeroCard {...newMatchProps} />
       )}
       <RunningNightCard />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ActionTile
           icon={Trophy}
           iconColor={colors.highlight}

@@ -56,7 +56,7 @@ export function ServeRow({
         variant="bodyStrong"
         tone={isSunlight ? 'inverse' : 'primary'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         className="flex-1">
         {text}
       </Text>

@@ -53,6 +53,7 @@ function Plans({viewModel}: {viewModel: PaywallViewModel}): ReactElement {
 export default function Paywall(): ReactElement {
   const viewModel = usePaywallViewModel();
   const isShortScreen = useWindowDimensions().height < breakpoints.short;
+  const benefits = <Benefits reason={viewModel.reason} />;
   return (
     <Screen
       title={translate('paywall.tag')}
@@ -83,8 +84,10 @@ export default function Paywall(): ReactElement {
         maxFontSizeMultiplier={1.3}>
         {translate(`paywall.headline.${viewModel.reason ?? 'general'}`)}
       </Text>
-      <Benefits reason={viewModel.reason} />
+      {/* On a short screen the benefits would push every plan out of view. */}
+      {!isShortScreen && benefits}
       <Plans viewModel={viewModel} />
+      {isShortScreen && benefits}
     </Screen>
   );
 }
