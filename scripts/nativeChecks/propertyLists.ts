@@ -33,6 +33,8 @@ const REQUIREMENTS: Record<string, Requirements> = {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: true,
     },
+    // App Store validation requires it, because react-native-image-picker links the camera API.
+    NSCameraUsageDescription: SENTENCE,
     NSLocalNetworkUsageDescription: SENTENCE,
     NSLocationWhenInUseUsageDescription: SENTENCE,
     NSPhotoLibraryAddUsageDescription: SENTENCE,

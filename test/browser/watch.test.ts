@@ -8,8 +8,6 @@ import {
 } from './preview';
 import {openWatchPage} from './watch';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 let browser;
 beforeAll(async () => (browser = await launchBrowser()));
 afterAll(() => browser.close());
@@ -30,7 +28,6 @@ test('a match finished on the watch out of range reaches the phone with its hear
   await setPreviewChoice(phone, 'watch', 'out of range');
   await clickRallies(watch, 'BB AA AAAAAAAA');
   await waitForText(watch, 'Saved on watch');
-  await watch.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await clickControl(watch, 'Done');
   await waitForText(watch, '1 match to send');
   await waitForText(phone, 'Watch disconnected – last score shown');

@@ -9,8 +9,12 @@ export function createFakeWatchLink() {
   const receivedFrames = createListeners<string>();
   const statusListeners = createListeners<WatchStatus>();
   let status: WatchStatus = 'unpaired';
+  let launchCount = 0;
   return {
     sendFrame: sentFrames.emit,
+    launchWatchApp() {
+      launchCount += 1;
+    },
     subscribeToFrames: receivedFrames.subscribe,
     subscribeToStatus(listener: (status: WatchStatus) => void) {
       listener(status);
@@ -18,6 +22,7 @@ export function createFakeWatchLink() {
     },
     sentFrames,
     receiveFrame: receivedFrames.emit,
+    getLaunchCount: () => launchCount,
     getStatus: () => status,
     setStatus(value: WatchStatus) {
       status = value;

@@ -1,11 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {appendAction} from 'features/matches';
+import {abandonMatch, appendAction} from 'features/matches';
 import {
   createFrameDecoder,
   encodeMessage,
   phoneMessageSchema,
+  EMPTY_WATCH_SESSION,
+  startWatchMatch,
   type PhoneMessage,
+  type WatchMessage,
 } from 'features/watch';
 import type {InitialRoute} from 'scenes';
 import type {WatchStatus} from 'services/watchLink';
@@ -26,6 +29,25 @@ async function launchWithWatch(status: WatchStatus, route: InitialRoute) {
   return {watchLink, messages};
 }
 
+async function receiveMessage(watchLink, message: WatchMessage) {
+  const [frame] = encodeMessage(message);
+  act(() => watchLink.receiveFrame(frame.text));
+  await flushUpdates();
+}
+
+/** Hands a match over to a watch that answers with another live match. */
+async function startOnBusyWatch() {
+  const {watchLink} = await launchWithWatch('reachable', {name: 'MatchSetup'});
+  await pressControl('On watch');
+  const {match} = startWatchMatch(
+    EMPTY_WATCH_SESSION,
+    'other',
+    Date.now(),
+  ).openMatch;
+  await receiveMessage(watchLink, {type: 'snapshot', revision: 1, match});
+  return {watchLink, otherMatch: match};
+}
+
 /** Hands a match over, and answers as a watch on which team A has won one rally. */
 async function startOnWatch() {
   const {watchLink, messages} = await launchWithWatch('reachable', {
@@ -35,9 +57,7 @@ async function startOnWatch() {
   const handover = messages.find(({type}) => type === 'handover');
   const rally = {type: 'rally', winner: 'A'} as const;
   const match = appendAction(handover.match, rally, Date.now());
-  const [frame] = encodeMessage({type: 'snapshot', revision: 2, match});
-  act(() => watchLink.receiveFrame(frame.text));
-  await flushUpdates();
+  await receiveMessage(watchLink, {type: 'snapshot', revision: 2, match});
   return watchLink;
 }
 
@@ -56,6 +76,33 @@ test('an unanswered handover asks to open the watch app', async () => {
   expect(
     await screen.findByText('Open Rallycall on your watch to start.'),
   ).toBeOnTheScreen();
+});
+
+test('a handover launches the watch app', async () => {
+  const {watchLink} = await launchWithWatch('unreachable', {
+    name: 'MatchSetup',
+  });
+
+  await pressControl('On watch');
+
+  expect(watchLink.getLaunchCount()).toBe(1);
+});
+
+test('a handover to a watch with another live match asks to end that match', async () => {
+  await startOnBusyWatch();
+
+  expect(
+    screen.getByText('End the other match on your watch to start.'),
+  ).toBeOnTheScreen();
+});
+
+test('the request to end the other match disappears when that match ends', async () => {
+  const {watchLink, otherMatch} = await startOnBusyWatch();
+
+  const match = abandonMatch(otherMatch, Date.now());
+  await receiveMessage(watchLink, {type: 'snapshot', revision: 2, match});
+
+  expect(screen.queryByText(/^End the other match/)).toBeNull();
 });
 
 test('Live Score keeps the last score when the link drops', async () => {

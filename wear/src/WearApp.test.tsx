@@ -1,5 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
+import {encodeMessage} from 'features/watch';
 import {MATCH_START} from 'test/builders/matches';
 import {
   createFakeWatchDisk,
@@ -10,13 +11,18 @@ import {createWatchController} from './session/watchController';
 import {WearApp} from './WearApp';
 
 const RALLY_DURATION_MS = 20_000;
+const INPUT_DELAY_MS = 400;
 
 beforeEach(() => {
-  jest.spyOn(Date, 'now').mockReturnValue(MATCH_START);
+  jest.useFakeTimers({
+    now: MATCH_START,
+    doNotFake: ['setImmediate', 'nextTick'],
+  });
 });
+afterEach(() => jest.useRealTimers());
 
 function advanceClock(durationMs: number) {
-  jest.mocked(Date.now).mockReturnValue(Date.now() + durationMs);
+  act(() => jest.advanceTimersByTime(durationMs));
 }
 
 const flushUpdates = () => act(() => new Promise(setImmediate));
@@ -28,7 +34,8 @@ async function launchWatchApp(services = createFakeWearServices()) {
   return services;
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressButton(name: string | RegExp, delayMs = INPUT_DELAY_MS) {
+  advanceClock(delayMs);
   fireEvent.press(screen.getByRole('button', {name}));
   await flushUpdates();
 }
@@ -56,10 +63,14 @@ async function tapRallies(winners: string) {
   }
 }
 
+function longPressHalf() {
+  advanceClock(INPUT_DELAY_MS);
+  fireEvent(getHalves()[1], 'longPress');
+}
+
 async function winPickleballGame() {
   const services = await startMatch('Sport: Padel');
   await tapRallies('A'.repeat(11));
-  advanceClock(1000);
   return services;
 }
 
@@ -101,15 +112,32 @@ test('a point, a game, a set and an undo each have their own vibration', async (
 test('a long press asks to end the match and scores nothing', async () => {
   await startMatch();
 
-  fireEvent(getHalves()[1], 'longPress');
+  longPressHalf();
   await pressButton('Keep playing');
+
+  expect(readHalfLabels()[1]).toBe('Rally to Us. Score: 0');
+});
+
+test('a match without a rally cannot be saved', async () => {
+  await startMatch();
+
+  longPressHalf();
+
+  expect(screen.getByText('End match?')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'End and save'})).toBeNull();
+});
+
+test('a double tap on Start scores nothing', async () => {
+  await startMatch();
+
+  await pressButton(/^Rally to Us/, 150);
 
   expect(readHalfLabels()[1]).toBe('Rally to Us. Score: 0');
 });
 
 test('the back button cancels the question to end the match', async () => {
   const {display} = await startMatch();
-  fireEvent(getHalves()[1], 'longPress');
+  longPressHalf();
 
   act(() => display.pressBack());
 
@@ -139,6 +167,22 @@ test('a tap that cannot be stored gives no vibration and does not count', async 
 
   expect(haptics.playedPatterns).toEqual([]);
   expect(readHalfLabels()[1]).toBe('Rally to Us. Score: 0');
+});
+
+test('a receipt that cannot be stored does not report a lost tap', async () => {
+  const {disk, link} = await startMatch();
+  const [frame] = encodeMessage({
+    type: 'receipt',
+    matchId: 'watch-1',
+    revision: 1,
+    status: 'open',
+  });
+  disk.isFull = true;
+
+  act(() => link.receiveFrame(frame.text));
+  await flushUpdates();
+
+  expect(screen.queryByText('Not saved')).toBeNull();
 });
 
 test('an unreadable session is reported and left in place', async () => {
@@ -185,8 +229,7 @@ test('a double tap on the match point does not leave the summary', async () => {
   await startMatch('Sport: Padel');
   await tapRallies('A'.repeat(11));
 
-  advanceClock(150);
-  await pressButton('Done');
+  await pressButton('Done', 150);
 
   expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
 });

@@ -10,6 +10,12 @@
   <uses-permission android:name="android.permission.BODY_SENSORS" android:maxSdkVersion="35" />
   <application android:allowBackup="false">
     <meta-data android:name="com.google.android.wearable.standalone" />
+    <activity android:name=".MainActivity">
+      <intent-filter>
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="rallycall" android:host="watch" />
+      </intent-filter>
+    </activity>
     <service android:foregroundServiceType="health" />
   </application>
 </manifest>

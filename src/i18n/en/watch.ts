@@ -2,6 +2,7 @@ export const watch = {
   start: 'On watch',
   banner: {
     waiting: 'Open Rallycall on your watch to start.',
+    busy: 'End the other match on your watch to start.',
     scoring: 'Scoring on your watch',
     disconnected: 'Watch disconnected – last score shown',
     incompatible: 'Update Rallycall on your phone and watch.',

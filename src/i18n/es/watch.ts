@@ -4,6 +4,7 @@ export const watch: typeof english = {
   start: 'En el reloj',
   banner: {
     waiting: 'Abre Rallycall en el reloj para empezar.',
+    busy: 'Termina antes el otro partido del reloj.',
     scoring: 'Anotando en el reloj',
     disconnected: 'Sin reloj – último marcador',
     incompatible: 'Actualiza Rallycall en el móvil y en el reloj.',

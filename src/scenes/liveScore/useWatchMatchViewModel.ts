@@ -5,7 +5,12 @@ import {takeOverMatch} from 'data/redux/watch/thunks';
 import {useCommand} from 'hooks/useCommand';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 
-type LinkState = 'waiting' | 'scoring' | 'disconnected' | 'incompatible';
+type LinkState =
+  | 'waiting'
+  | 'busy'
+  | 'scoring'
+  | 'disconnected'
+  | 'incompatible';
 
 type WatchMatchViewModel = {
   linkState: LinkState;
@@ -20,7 +25,9 @@ function getLinkState(watch: RootState['watch'], matchId: string): LinkState {
     return 'incompatible';
   }
   if (watch.pendingHandoverId === matchId) {
-    return 'waiting';
+    return watch.scoringMatchId && watch.status === 'reachable'
+      ? 'busy'
+      : 'waiting';
   }
   return watch.status === 'reachable' ? 'scoring' : 'disconnected';
 }

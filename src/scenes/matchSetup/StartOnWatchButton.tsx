@@ -2,8 +2,8 @@ import Watch from 'lucide-react-native/icons/watch';
 import type {ReactElement} from 'react';
 
 import {Button} from 'components/Button';
-import {startDraftMatch} from 'data/redux/liveMatch/thunks';
 import {selectIsWatchAppInstalled} from 'data/redux/watch/slice';
+import {startMatchOnWatch} from 'data/redux/watch/thunks';
 import {useCommand} from 'hooks/useCommand';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {translate} from 'i18n';
@@ -17,7 +17,7 @@ export function StartOnWatchButton(): ReactElement | null {
   const isInstalled = useAppSelector(selectIsWatchAppInstalled);
 
   async function startOnWatch(): Promise<void> {
-    await dispatch(startDraftMatch('watch'));
+    await dispatch(startMatchOnWatch());
     navigation.replace('LiveScore');
   }
 

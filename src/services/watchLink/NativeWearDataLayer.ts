@@ -13,6 +13,8 @@ export interface Spec extends TurboModule {
   putQueuedItem(key: string, text: string): Promise<void>;
   /** Replaces the one `DataClient` item that the receiver never deletes. */
   putLatestItem(text: string): Promise<void>;
+  /** Opens the app on the peers that are reachable now. */
+  launchPeerApp(): Promise<void>;
   /** Removes the received frames from the inbox and resolves with them, oldest first. */
   takeFrames(): Promise<string[]>;
   readonly onInboxChange: CodegenTypes.EventEmitter<void>;

@@ -21,6 +21,9 @@ export function createDataLayerLink(dataLayer: Spec): WatchLink {
       transmitFrame(frame).catch(() => undefined);
     },
 
+    launchWatchApp() {
+      dataLayer.launchPeerApp().catch(() => undefined);
+    },
     subscribeToFrames(listener) {
       async function readInbox(): Promise<void> {
         // After a failed read the frames stay in the inbox for the next one.

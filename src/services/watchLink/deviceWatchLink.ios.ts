@@ -1,4 +1,8 @@
 import {
+  startWatchApp,
+  WorkoutActivityType,
+} from '@kingstinct/react-native-healthkit';
+import {
   getIsPaired,
   getIsWatchAppInstalled,
   getReachability,
@@ -36,6 +40,12 @@ export function createDeviceWatchLink(): WatchLink {
       });
     },
 
+    launchWatchApp() {
+      // The watch ignores `activityType`: it takes the sport from the handover.
+      startWatchApp({activityType: WorkoutActivityType.tennis}).catch(
+        () => undefined,
+      );
+    },
     subscribeToFrames(listener) {
       const receivePayload = ({frame}: Record<string, unknown>): void => {
         if (typeof frame === 'string') {

@@ -1,7 +1,12 @@
+import {startWatchApp} from '@kingstinct/react-native-healthkit';
 import * as connectivity from 'react-native-watch-connectivity';
 
 import {createDeviceWatchLink} from './deviceWatchLink.ios';
 
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  startWatchApp: jest.fn(),
+  WorkoutActivityType: {tennis: 48},
+}));
 jest.mock('react-native-watch-connectivity', () => ({
   getIsPaired: jest.fn(),
   getIsWatchAppInstalled: jest.fn(),
@@ -44,6 +49,17 @@ test('a latest frame replaces the application context', () => {
   expect(library.updateApplicationContext).toHaveBeenCalledWith({
     frame: 'text',
   });
+});
+
+test('a launch that HealthKit refuses does not fail', async () => {
+  jest
+    .mocked(startWatchApp)
+    .mockRejectedValue(new Error('Unable to launch watch app'));
+
+  link.launchWatchApp();
+  await new Promise(setImmediate);
+
+  expect(startWatchApp).toHaveBeenCalledWith({activityType: 48});
 });
 
 test('frames arrive from messages and from arrays of user info', () => {

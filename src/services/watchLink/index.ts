@@ -10,6 +10,8 @@ export type WatchStatus =
 export type WatchLink = {
   /** Never fails: the protocol repeats whatever is not confirmed. */
   sendFrame(frame: Frame): void;
+  /** Asks the system to open the watch app. Never fails: the user can open it instead. */
+  launchWatchApp(): void;
   /** Includes queued frames that arrived earlier. Returns the unsubscribe function. */
   subscribeToFrames(listener: (text: string) => void): () => void;
   /** Reports the current status, then each change. Returns the unsubscribe function. */

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {useWear} from '../useWear';
+import {InputDelay} from './InputDelay';
 
 /** As fractions of the screen. On a round one, the first and last rows can scroll clear of the curve. */
 const PADDING_RATIOS = {
@@ -14,17 +15,19 @@ export function Page({children}: {children: ReactNode}): ReactElement {
   const {top, bottom, sides} =
     PADDING_RATIOS[display.isRound ? 'round' : 'square'];
   return (
-    <ScrollView
-      contentContainerStyle={[
-        styles.content,
-        {
-          paddingTop: top * screenSize,
-          paddingBottom: bottom * screenSize,
-          paddingHorizontal: sides * screenSize,
-        },
-      ]}>
-      {children}
-    </ScrollView>
+    <InputDelay>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingTop: top * screenSize,
+            paddingBottom: bottom * screenSize,
+            paddingHorizontal: sides * screenSize,
+          },
+        ]}>
+        {children}
+      </ScrollView>
+    </InputDelay>
   );
 }
 

@@ -5,7 +5,16 @@ import {Label} from '../components/Label';
 import {Page} from '../components/Page';
 import {useBackButton, useWear} from '../useWear';
 
-export function EndMatchScene({onClose}: {onClose(): void}): ReactElement {
+type EndMatchSceneProps = {
+  /** False before the first rally. */
+  canSave: boolean;
+  onClose(): void;
+};
+
+export function EndMatchScene({
+  canSave,
+  onClose,
+}: EndMatchSceneProps): ReactElement {
   const {controller, translate} = useWear();
   useBackButton(onClose);
   return (
@@ -14,11 +23,13 @@ export function EndMatchScene({onClose}: {onClose(): void}): ReactElement {
         {translate('wear.end.title')}
       </Label>
       <Chip label={translate('liveScore.end.keepPlaying')} onPress={onClose} />
-      <Chip
-        label={translate('wear.end.save')}
-        variant="primary"
-        onPress={controller.endMatch}
-      />
+      {canSave && (
+        <Chip
+          label={translate('wear.end.save')}
+          variant="primary"
+          onPress={controller.endMatch}
+        />
+      )}
       <Chip
         label={translate('liveScore.end.discard')}
         variant="danger"

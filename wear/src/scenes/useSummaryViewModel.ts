@@ -4,7 +4,6 @@ import {
   getMatchDuration,
   getMatchOutcome,
   getMatchOverview,
-  isDoubleTap,
   type Match,
   type MatchOutcome,
 } from 'features/matches';
@@ -33,13 +32,6 @@ export function useSummaryViewModel(match: Match): SummaryViewModel {
     ['calories', state.reading.calories],
   ] as const;
 
-  /** The buttons appear under the finger that scored the match point. */
-  function runUnlessDoubleTap(command: () => void): void {
-    if (!winner || !isDoubleTap(match, winner, Date.now())) {
-      command();
-    }
-  }
-
   return {
     outcome: getMatchOutcome(winner),
     scoreText: sets.map(set => formatSetScores([set])).join('  '),
@@ -52,7 +44,7 @@ export function useSummaryViewModel(match: Match): SummaryViewModel {
       ? openMatch.confirmedRevision >= openMatch.revision
       : outbox.every(entry => entry.match.id !== match.id),
     canUndo: openMatch !== null,
-    undoAction: () => runUnlessDoubleTap(controller.undoAction),
-    leaveSummary: () => runUnlessDoubleTap(controller.leaveSummary),
+    undoAction: controller.undoAction,
+    leaveSummary: controller.leaveSummary,
   };
 }

@@ -45,6 +45,8 @@ export type WatchController = {
 };
 
 type Feedback = {
+  /** False for a change that the user did not ask for, which is repeated after a failure. */
+  shouldReportFailure?: boolean;
   getPattern?(session: WatchSession): HapticPattern;
   getStateChanges?(previous: WatchSession): Partial<WatchState>;
 };
@@ -66,7 +68,7 @@ export function createWatchController(services: WearServices): WatchController {
   /** Stores the change before it is shown, felt or sent. A change that cannot be stored is not applied. */
   function changeSession(
     getNextSession: (session: WatchSession) => WatchSession,
-    {getPattern, getStateChanges}: Feedback = {},
+    {shouldReportFailure = true, getPattern, getStateChanges}: Feedback = {},
   ): Promise<void> {
     return sessionQueue.runExclusive(async () => {
       const previous = state.session;
@@ -77,7 +79,9 @@ export function createWatchController(services: WearServices): WatchController {
       try {
         await sessionStorage.writeSession(JSON.stringify(session));
       } catch {
-        setState({notice: 'saveFailed'});
+        if (shouldReportFailure) {
+          setState({notice: 'saveFailed'});
+        }
         return;
       }
       const matchId = session.openMatch?.match.id;
@@ -111,6 +115,7 @@ export function createWatchController(services: WearServices): WatchController {
       return;
     }
     changeSession(session => applyPhoneMessage(session, message), {
+      shouldReportFailure: false,
       getStateChanges: previous => ({
         notice: findReceiptNotice(previous, message) ?? state.notice,
       }),
@@ -124,7 +129,10 @@ export function createWatchController(services: WearServices): WatchController {
         const isExpired = Date.now() - endedAt >= UNDO_PERIOD_MS;
         return isExpired ? closeEndedMatch(session) : session;
       },
-      {getStateChanges: ({openMatch}) => ({closedMatch: openMatch?.match})},
+      {
+        shouldReportFailure: false,
+        getStateChanges: ({openMatch}) => ({closedMatch: openMatch?.match}),
+      },
     );
   }
 

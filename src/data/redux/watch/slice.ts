@@ -8,12 +8,15 @@ type WatchState = {
   isIncompatible: boolean;
   /** The live match that was handed over and that the watch has not confirmed. */
   pendingHandoverId: string | null;
+  /** The match that the watch last reported as live. It ignores a handover until that one ends. */
+  scoringMatchId: string | null;
 };
 
 const initialState: WatchState = {
   status: 'unpaired',
   isIncompatible: false,
   pendingHandoverId: null,
+  scoringMatchId: null,
 };
 
 export const watchSlice = createSlice({

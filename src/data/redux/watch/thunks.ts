@@ -1,5 +1,6 @@
 import {saveWatchMeasurements} from 'data/redux/health/thunks';
 import {clearLiveMatch, setLiveMatch} from 'data/redux/liveMatch/slice';
+import {startDraftMatch} from 'data/redux/liveMatch/thunks';
 import {selectPlayers} from 'data/redux/players/selectors';
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppThunk} from 'data/redux/types';
@@ -11,6 +12,7 @@ import {
   getMessageMatchId,
   type PhoneDecision,
   type PhoneMessage,
+  type Receipt,
   type WatchMessage,
 } from 'features/watch';
 import {resolveLocale} from 'i18n';
@@ -46,6 +48,14 @@ export function sendWatchSettings(): AppThunk<void> {
     dispatch(
       sendToWatch({type: 'settings', settings: {...preferences, language}}),
     );
+  };
+}
+
+/** The watch saga sends the handover once the match is live. */
+export function startMatchOnWatch(): AppThunk {
+  return async (dispatch, _getState, {services}) => {
+    await dispatch(startDraftMatch('watch'));
+    services.watchLink.launchWatchApp();
   };
 }
 
@@ -112,9 +122,30 @@ function showWatchMatch(
   };
 }
 
+function trackWatchActivity(
+  message: WatchMessage,
+  {matchId, status}: Receipt,
+): AppThunk<void> {
+  return (dispatch, getState) => {
+    const {pendingHandoverId, scoringMatchId} = getState().watch;
+    if (pendingHandoverId === matchId) {
+      dispatch(changeWatchState({pendingHandoverId: null}));
+    }
+    if (
+      status === 'open' &&
+      message.type === 'snapshot' &&
+      message.match.status === 'live'
+    ) {
+      dispatch(changeWatchState({scoringMatchId: matchId}));
+    } else if (scoringMatchId === matchId) {
+      dispatch(changeWatchState({scoringMatchId: null}));
+    }
+  };
+}
+
 /** Sends the receipt only after every write has succeeded, and rejects otherwise. */
 export function receiveWatchMessage(message: WatchMessage): AppThunk {
-  return async (dispatch, getState, {database}) => {
+  return async (dispatch, _getState, {database}) => {
     const {change, receipt, shouldSaveMeasurements, previousMatch} =
       await database.runTransaction(transaction =>
         storeWatchMessage(transaction, message),
@@ -130,9 +161,7 @@ export function receiveWatchMessage(message: WatchMessage): AppThunk {
       await dispatch(saveWatchMeasurements(matchId, message.measurements));
       await saveWatchReceipt(database, matchId, {revision, isClosed: true});
     }
-    if (getState().watch.pendingHandoverId === matchId) {
-      dispatch(changeWatchState({pendingHandoverId: null}));
-    }
+    dispatch(trackWatchActivity(message, receipt));
     dispatch(sendToWatch(receipt));
   };
 }
