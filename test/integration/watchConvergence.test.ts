@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import assert from 'node:assert';
 
 import {openDatabases} from 'data/sqlite/openDatabases';
 import {getMatchHealth} from 'repositories/matchHealth';
@@ -47,30 +48,37 @@ async function openFailingDatabases() {
       };
     },
   });
+  // Without these, the emulated file system takes a large part of the test's time.
+  for (const database of [databases.database, databases.healthDatabase]) {
+    await database.executeSql('PRAGMA locking_mode = EXCLUSIVE');
+    await database.executeSql('PRAGMA journal_mode = MEMORY');
+    await database.executeSql('PRAGMA synchronous = OFF');
+  }
   const setFailingWrite = (writeIndex: number | null) => {
     remainingWriteCount = writeIndex;
   };
   return {databases, setFailingWrite};
 }
 
-function listStoredRevisions({databases}: StepContext) {
-  return databases.database.executeSql<{match_id: string; revision: number}>(
-    'SELECT match_id, revision FROM watch_receipts',
-  );
+/** The final result would hide a return to an older revision. */
+async function assertNoRevisionDecreased({databases, history}: StepContext) {
+  const rows = await databases.database.executeSql<{
+    match_id: string;
+    revision: number;
+  }>('SELECT match_id, revision FROM watch_receipts');
+  for (const {match_id: matchId, revision} of rows) {
+    assert(
+      revision >= (history.storedRevisions.get(matchId) ?? 0),
+      `The revision of ${matchId} decreased to ${revision}`,
+    );
+    history.storedRevisions.set(matchId, revision);
+  }
 }
 
-/** Also checks that the phone never returns to an older revision, which the final result would hide. */
 async function runStep(context: StepContext, name: StepName, choice = 0) {
-  const previousRows = await listStoredRevisions(context);
   await STEPS[name](context, choice);
   await flushPromises();
-  const regressions = (await listStoredRevisions(context)).filter(row =>
-    previousRows.some(
-      previous =>
-        previous.match_id === row.match_id && previous.revision > row.revision,
-    ),
-  );
-  expect(regressions).toEqual([]);
+  await assertNoRevisionDecreased(context);
 }
 
 /** The link works again, and the users end whatever is still being played. */

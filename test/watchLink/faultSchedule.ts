@@ -23,6 +23,8 @@ export function createUserHistory() {
   return {
     /** The last state of each match that the phone took over. */
     phoneMatches: new Map<string, Match>(),
+    /** The revision of each match that the phone had stored after the last step. */
+    storedRevisions: new Map<string, number>(),
     sampleCounts: new Map<string, number>(),
     discardedIds: new Set<string>(),
     deletedIds: new Set<string>(),
