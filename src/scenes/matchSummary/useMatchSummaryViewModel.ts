@@ -1,4 +1,5 @@
-import {useMemo, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
 
 import type {Query} from 'components/QueryContent';
 import {useListCourtsQuery} from 'data/redux/courts/queries';
@@ -75,11 +76,20 @@ export function useMatchSummaryViewModel(): MatchSummaryViewModel {
   const {sharing} = useServices();
   const {runCommand} = useCommand();
   const {isUnlocked, openPaywall} = useFeatureAccess('pastMatchAnalysis');
-  const hasLiveMatch = useAppSelector(state => state.liveMatch.match !== null);
+  const isFocused = useIsFocused();
+  const liveMatchId = useAppSelector(state => state.liveMatch.match?.id);
+  const hasLiveMatch = liveMatchId !== undefined;
   const [openSheet, setOpenSheet] = useState<SummarySheet | null>(null);
   const summaryQuery = useSummaryQuery(matchId);
   const match = summaryQuery.data?.match;
   const isLatest = summaryQuery.data?.isLatest ?? false;
+
+  // The match point can be undone here or on the watch.
+  useEffect(() => {
+    if (isFocused && liveMatchId === matchId) {
+      navigation.replace('LiveScore');
+    }
+  }, [isFocused, liveMatchId, matchId, navigation]);
 
   return {
     summaryQuery,
@@ -89,11 +99,7 @@ export function useMatchSummaryViewModel(): MatchSummaryViewModel {
       canReopenMatch(match, {isLatest, hasLiveMatch, nowMs: Date.now()}),
     openSheet,
     setOpenSheet,
-    reopen: summary =>
-      runCommand(async () => {
-        await dispatch(reopenMatch(summary.match));
-        navigation.replace('LiveScore');
-      }),
+    reopen: summary => runCommand(() => dispatch(reopenMatch(summary.match))),
     // iOS cannot present the system share sheet while ours is closing, so ours closes afterwards.
     shareAsText: summary =>
       runCommand(async () => {
