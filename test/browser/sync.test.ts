@@ -36,7 +36,7 @@ test('an empty profile gets its matches, players and nights back from the cloud'
   await syncFromSettings(oldPage);
 
   const {page, problems} = await openNewPhone(oldPage);
-  await waitForText(page, '12 matches are back');
+  await waitForText(page, 'Last match');
   await readTab(page, 'People', 'Inés');
   await readTab(page, 'History', /12 matches/);
   await clickControl(page, 'Nights', 'radio');
