@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 max-w-full grow p-[3px] active:opacity-70">
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[9px] px-2 py-1',
+                'grow items-center justify-center rounded-[9px] p-1',
                 isSelected && 'bg-accent',
               )}>
               <Text

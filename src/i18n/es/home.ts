@@ -6,7 +6,7 @@ export const home: typeof english = {
     afternoon: '%{weekday} por la tarde',
     evening: '%{weekday} por la noche',
   },
-  greeting: '¿Jugamos, %{name}?',
+  greeting: 'Hola, %{name}',
   anonymousGreeting: '¿Jugamos?',
   newMatch: 'Nuevo partido',
   newMatchHint: 'Pádel o pickleball',

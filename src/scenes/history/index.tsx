@@ -27,7 +27,7 @@ export default function History(): ReactElement {
             tone="secondary"
             maxFontSizeMultiplier={1.3}
             numberOfLines={2}
-            className="flex-1 text-right">
+            className="min-w-0 flex-1 text-right">
             {viewModel.countText}
           </Text>
           <IconButton
