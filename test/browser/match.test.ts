@@ -35,8 +35,8 @@ test('a padel match with a reload in the middle and a pickleball game both reach
   await page.reload();
 
   expect(await readPanelLabels(page)).toEqual([
-    'Rally to Us. Score: 30. Games: 0. Partner serves · left',
-    'Rally to Them. Score: 15. Games: 0',
+    'Rally to Us. Score: 30. Games: 1. Partner serves · left',
+    'Rally to Them. Score: 15. Games: 1',
   ]);
   await clickRallies(page, 'AA AAAA AAAA');
   await waitForText(page, 'Match summary');

@@ -1,7 +1,7 @@
 import {countGraphemes, graphemeSegments} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 
 /** Bounds the work on pasted text; 30 of the longest emoji sequences fit. */
 const MAX_NAME_CODE_UNITS = 600;
