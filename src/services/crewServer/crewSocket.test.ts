@@ -21,6 +21,18 @@ test('a close with code 4401 rejects the connection as unauthorized', async () =
   await expect(socket.ready).rejects.toMatchObject({code: 'unauthorized'});
 });
 
+test('a socket that opens after it was closed is closed again and sends no token', async () => {
+  const webSocket = {send: jest.fn(), close: jest.fn()};
+  const socket = createCrewSocket(webSocket, credentials, {});
+  socket.closeSocket();
+
+  webSocket.onopen();
+
+  await expect(socket.ready).rejects.toMatchObject({code: 'unavailable'});
+  expect(webSocket.close).toHaveBeenCalledTimes(2);
+  expect(webSocket.send).not.toHaveBeenCalled();
+});
+
 test('an unanswered ping reports the loss once', () => {
   const {webSocket, listener, receiveMessage} = openSocket();
   receiveMessage({type: 'ready'});

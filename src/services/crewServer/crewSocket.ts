@@ -106,8 +106,14 @@ export function createCrewSocket(
     }
   }
 
-  socket.onopen = () =>
-    socket.send(JSON.stringify({type: 'auth', ...credentials}));
+  socket.onopen = () => {
+    // React Native on Android ignores `close` until the socket has opened.
+    if (state === 'closed') {
+      socket.close();
+    } else {
+      socket.send(JSON.stringify({type: 'auth', ...credentials}));
+    }
+  };
   socket.onmessage = ({data}) => {
     const message = parseMessage(data);
     if (message && state !== 'closed') {
