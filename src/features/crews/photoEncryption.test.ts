@@ -2,7 +2,9 @@ import {randomBytes} from 'node:crypto';
 
 import type {CipherContext} from './encryption';
 import {
+  decodeBase64Chunks,
   decryptPhotoChunks,
+  encodeBase64Chunks,
   encryptPhotoChunks,
   getEncryptedPhotoSize,
 } from './photoEncryption';
@@ -40,6 +42,14 @@ test.each([1, 12_287, 12_288, 12_289, 40_000])(
     );
   },
 );
+
+test('base64 chunks concatenate to the whole file in both directions', () => {
+  const photo = randomBytes(40_000);
+  const text = photo.toString('base64');
+
+  expect([...encodeBase64Chunks(photo)].join('')).toBe(text);
+  expect(Buffer.concat([...decodeBase64Chunks(text)]).equals(photo)).toBe(true);
+});
 
 test.each([
   ['reordered', [1, 0, 2]],

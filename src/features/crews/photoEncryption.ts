@@ -14,6 +14,18 @@ const TAG_BYTE_COUNT = 16;
 const OVERHEAD_BYTE_COUNT = NONCE_BYTE_COUNT + TAG_BYTE_COUNT;
 const ENCRYPTED_CHUNK_BYTE_COUNT = CHUNK_BYTE_COUNT + OVERHEAD_BYTE_COUNT;
 
+export function* decodeBase64Chunks(text: string): Generator<Uint8Array> {
+  for (let start = 0; start < text.length; start += CHUNK_BASE64_LENGTH) {
+    yield base64.decode(text.slice(start, start + CHUNK_BASE64_LENGTH));
+  }
+}
+
+export function* encodeBase64Chunks(bytes: Uint8Array): Generator<string> {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+    yield base64.encode(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
+  }
+}
+
 /** Binds a chunk to its index and to the chunk count, so that a reordered or truncated file fails to decrypt. */
 function getChunkContext(
   context: CipherContext,
@@ -36,11 +48,11 @@ export function* encryptPhotoChunks(
   createNonce: () => Uint8Array,
 ): Generator<Uint8Array> {
   const chunkCount = Math.ceil(photoBase64.length / CHUNK_BASE64_LENGTH);
-  for (let index = 0; index < chunkCount; index++) {
-    const start = index * CHUNK_BASE64_LENGTH;
+  let index = 0;
+  for (const chunk of decodeBase64Chunks(photoBase64)) {
     yield encryptBytes(
-      getChunkContext(context, index, chunkCount),
-      base64.decode(photoBase64.slice(start, start + CHUNK_BASE64_LENGTH)),
+      getChunkContext(context, index++, chunkCount),
+      chunk,
       createNonce(),
     );
   }

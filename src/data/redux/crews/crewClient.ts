@@ -27,6 +27,8 @@ import {saveCrewDetails} from 'repositories/crews';
 import type {CrewServer} from 'services/crewServer';
 import {createRandomBytes} from 'services/random';
 
+import {collectChunks} from './collectChunks';
+
 /** One identity's access to one crew: its routes and its encryption. */
 export type CrewClient = {
   api: CrewApi;
@@ -53,16 +55,6 @@ export function createSecret(): string {
 
 function createNonce(): Uint8Array {
   return createRandomBytes(NONCE_BYTE_COUNT);
-}
-
-/** Returns to the event loop after each chunk: a whole photo would block taps for up to a second. */
-async function collectChunks<Chunk>(chunks: Iterable<Chunk>): Promise<Chunk[]> {
-  const collected: Chunk[] = [];
-  for (const chunk of chunks) {
-    collected.push(chunk);
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
-  }
-  return collected;
 }
 
 export function createCrewClient(

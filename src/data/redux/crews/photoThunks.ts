@@ -1,9 +1,11 @@
-import {base64} from '@scure/base';
+import {concatBytes} from '@noble/ciphers/utils.js';
 
 import {showNotice} from 'data/redux/notice/slice';
 import type {AppThunk} from 'data/redux/types';
 import {CREW_LIMITS} from 'features/crewProtocol';
 import {
+  decodeBase64Chunks,
+  encodeBase64Chunks,
   getEncryptedPhotoSize,
   MAX_PHOTO_SIZES,
   stripPhotoMetadata,
@@ -14,6 +16,7 @@ import {translate} from 'i18n';
 import {getMedia, saveMedia} from 'repositories/crewPosts';
 import {getCrew} from 'repositories/crews';
 
+import {collectChunks} from './collectChunks';
 import {getCrewClient} from './crewClient';
 
 /** Resolves with null when the user cancels, and after a notice when the photo cannot be used. */
@@ -26,7 +29,8 @@ export function pickCrewPhoto(
     if (!picked) {
       return null;
     }
-    const file = stripPhotoMetadata(base64.decode(picked.base64));
+    const chunks = await collectChunks(decodeBase64Chunks(picked.base64));
+    const file = stripPhotoMetadata(concatBytes(...chunks));
     if (
       !file ||
       getEncryptedPhotoSize(file.bytes.length) > CREW_LIMITS.maxMediaBytes
@@ -39,7 +43,7 @@ export function pickCrewPhoto(
       mimeType: file.mimeType,
       width: picked.width,
       height: picked.height,
-      base64: base64.encode(file.bytes),
+      base64: (await collectChunks(encodeBase64Chunks(file.bytes))).join(''),
     };
   };
 }
