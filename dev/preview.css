@@ -40,6 +40,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .desk {
   display: flex;
   flex: 1;
