@@ -1,5 +1,5 @@
 import type {SqlExecutor} from 'data/sqlite/database';
-import type {PublishedPost, ResultPost} from 'features/crews';
+import type {PublishedPost} from 'features/crews';
 
 export type PostRow = {
   crew_id: string;
@@ -56,23 +56,4 @@ export async function countUnreadPosts(
     [crewId, MAX_UNREAD_COUNT],
   );
   return unreadCount;
-}
-
-/** Oldest first. Hidden and blocked posts are included, so every member sees the same points. */
-export async function listResultPosts(
-  database: SqlExecutor,
-  crewId: string,
-): Promise<ResultPost[]> {
-  const rows = await database.executeSql<{
-    author_ref: string;
-    content_json: string;
-  }>(
-    `SELECT author_ref, content_json FROM crew_posts INDEXED BY crew_results
-     WHERE crew_id = ? AND kind = 'result' ORDER BY id`,
-    [crewId],
-  );
-  return rows.map(row => ({
-    authorRef: row.author_ref,
-    result: JSON.parse(row.content_json).result,
-  }));
 }

@@ -1,6 +1,8 @@
 import type {SqlExecutor, Transaction} from 'data/sqlite/database';
 import type {PublishedPost} from 'features/crews';
 
+import {updateTotals} from './crewTotals';
+
 export type PostChange = {sequence: number} & (
   | {type: 'post.new'; post: PublishedPost}
   | {type: 'post.hide'; postId: number}
@@ -11,10 +13,11 @@ export async function insertPost(
   transaction: Transaction,
   post: PublishedPost,
 ): Promise<void> {
-  await transaction.executeSql(
+  const insertedRows = await transaction.executeSql(
     `INSERT OR IGNORE INTO crew_posts
        (crew_id, id, client_id, author_ref, kind, content_json, media_id, created_at)
-     SELECT id, ?, ?, ?, ?, ?, ?, ? FROM crews WHERE id = ? AND status != 'deleted'`,
+     SELECT id, ?, ?, ?, ?, ?, ?, ? FROM crews WHERE id = ? AND status != 'deleted'
+     RETURNING id`,
     [
       post.id,
       post.clientId,
@@ -26,6 +29,9 @@ export async function insertPost(
       post.crewId,
     ],
   );
+  if (insertedRows.length > 0 && post.content?.kind === 'result') {
+    await updateTotals(transaction, post.crewId, post.id, 'insert');
+  }
 }
 
 export async function deletePostRows(
@@ -33,6 +39,7 @@ export async function deletePostRows(
   crewId: string,
   postId: number,
 ): Promise<void> {
+  await updateTotals(transaction, crewId, postId, 'delete');
   await transaction.executeSql(
     `DELETE FROM crew_media WHERE (crew_id, media_id) IN
        (SELECT crew_id, media_id FROM crew_posts WHERE crew_id = ? AND id = ?)`,

@@ -28,6 +28,7 @@ const NO_DETAILS: CrewDetails = {
 
 const CONTENT_TABLES = [
   'crew_posts',
+  'crew_totals',
   'crew_media',
   'crew_reports',
   'crew_player_links',

@@ -1,3 +1,4 @@
+export * from './credits';
 export * from './crew';
 export * from './crewAccess';
 export * from './encryption';

@@ -3,12 +3,12 @@ import {subDays} from 'date-fns/subDays';
 import {createQueryFn, recordsApi} from 'data/redux/recordsApi';
 import type {AppContext} from 'data/redux/types';
 import {
-  computeLeaderboard,
   getPendingPost,
   getPostKey,
   groupReportsByPost,
   isCrewOwner,
   listActiveMembers,
+  rankMembers,
   RECENT_PERIOD_DAYS,
   type Crew,
   type CrewPost,
@@ -24,13 +24,10 @@ import {
   type Block,
 } from 'repositories/crewModeration';
 import {listOutboxEntries} from 'repositories/crewOutbox';
-import {
-  countUnreadPosts,
-  listPosts,
-  listResultPosts,
-} from 'repositories/crewPostQueries';
+import {countUnreadPosts, listPosts} from 'repositories/crewPostQueries';
 import {areCrewsMuted} from 'repositories/crewPreferences';
 import {getCrew, listCrews} from 'repositories/crews';
+import {listAllTimeTotals, listTotalsSince} from 'repositories/crewTotals';
 import type {PushPermission} from 'services/pushGateway';
 
 const FEED_PAGE_SIZE = 40;
@@ -121,10 +118,12 @@ async function getLeaderboard(
 ): Promise<LeaderboardRow[]> {
   const crew = await getCrew(database, crewId);
   const blocks = await listBlocks(database);
-  return computeLeaderboard(
-    await listResultPosts(database, crewId),
+  const sinceMs = subDays(Date.now(), RECENT_PERIOD_DAYS).getTime();
+  return rankMembers(
     crew ? listActiveMembers(crew).map(member => member.authorRef) : [],
-    period === 'all' ? 0 : subDays(Date.now(), RECENT_PERIOD_DAYS).getTime(),
+    await (period === 'all'
+      ? listAllTimeTotals(database, crewId)
+      : listTotalsSince(database, crewId, sinceMs)),
   ).filter(row => !blocks.some(block => block.authorRef === row.authorRef));
 }
 

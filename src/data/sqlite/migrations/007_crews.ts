@@ -26,8 +26,18 @@ export const crewsMigration: Migration = [
     reported_at INTEGER,
     PRIMARY KEY (crew_id, id)
   )`,
-  "CREATE INDEX crew_results ON crew_posts (crew_id, id) WHERE kind = 'result'",
+  `CREATE INDEX crew_results ON crew_posts (crew_id, json_extract(content_json, '$.result.startedAt'))
+    WHERE kind = 'result'`,
   "CREATE INDEX crew_hidden_posts ON crew_posts (visibility) WHERE visibility = 'hidden'",
+  // The all-time leaderboard, derived from the result posts.
+  `CREATE TABLE crew_totals (
+    crew_id TEXT NOT NULL,
+    author_ref TEXT NOT NULL,
+    points INTEGER NOT NULL,
+    played_count INTEGER NOT NULL,
+    won_count INTEGER NOT NULL,
+    PRIMARY KEY (crew_id, author_ref)
+  ) WITHOUT ROWID`,
   `CREATE TABLE crew_media (
     crew_id TEXT NOT NULL,
     media_id TEXT NOT NULL,
