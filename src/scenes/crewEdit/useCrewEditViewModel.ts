@@ -36,7 +36,10 @@ export function useCrewEditViewModel(crew: Crew): CrewEditViewModel {
           await dispatch(
             updateCrewProfile(crew.id, {name: normalizeName(name), photo}),
           );
-          navigation.goBack();
+          // The user can go back while the request runs.
+          if (navigation.isFocused()) {
+            navigation.goBack();
+          }
         });
       }
     },
