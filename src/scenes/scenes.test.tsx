@@ -12,3 +12,9 @@ test('a language change does not open the launch link again', async () => {
   await pressControl('Español', 'radio');
   expect(screen.getByRole('heading', {name: 'Ajustes'})).toBeOnTheScreen();
 });
+
+test('Home offers a restore on first use', async () => {
+  await launchApp();
+  await pressControl('Restore my matches');
+  expect(screen.getByText('Save a backup')).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import {translate} from 'i18n';
 import {colors} from 'theme/tokens';
 
 import {CourtIllustration} from './CourtIllustration';
+import {RestoreButton} from './SyncPrompts';
 
 type FirstUseProps = {onNewMatch(): void; onNewNight(): void};
 
@@ -37,6 +38,7 @@ export function FirstUse({
         iconColor={colors.highlight}
         onPress={onNewNight}
       />
+      <RestoreButton />
     </View>
   );
 }

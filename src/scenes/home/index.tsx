@@ -16,6 +16,7 @@ import {translate} from 'i18n';
 import {BadgeStrip} from './BadgeStrip';
 import {FirstUse} from './FirstUse';
 import {PlayActions} from './PlayActions';
+import {SyncPrompts} from './SyncPrompts';
 import {useHomeViewModel} from './useHomeViewModel';
 
 function LastMatch({match}: {match: Match}): ReactElement {
@@ -45,6 +46,7 @@ export default function Home(): ReactElement {
         kind="tab"
         title={translate('common.appName')}
         trailing={settingsButton}>
+        <SyncPrompts />
         <FirstUse
           onNewMatch={viewModel.openMatchSetup}
           onNewNight={viewModel.openEventSetup}
@@ -69,6 +71,7 @@ export default function Home(): ReactElement {
           {settingsButton}
         </>
       }>
+      <SyncPrompts />
       <QueryContent
         query={viewModel.latestMatchQuery}
         skeletonHeights={[140, 103, 210]}>
