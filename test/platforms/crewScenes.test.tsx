@@ -92,6 +92,7 @@ test('a photo from the composer opens in its own scene', async () => {
   services.photoPicker.nextPhoto = buildPickedPhoto();
   await pressControl('Add to the feed');
   await pressControl('Add a photo');
+  await screen.findByText(/^Add a caption/);
   await pressControl('Send');
 
   await pressControl('Photo from Maya');
