@@ -82,6 +82,18 @@ test('a pending post can be cancelled', async () => {
   await waitForRemoval('Never mind');
 });
 
+test('the crew list shows a post that is still pending', async () => {
+  const {services} = await openFeed();
+  act(() => services.networkState.setOnline(false));
+  await sendMessage('On my way');
+
+  await pressControl('Back');
+  await pressControl('Crews', 'tab');
+
+  expect(await screen.findByText('You: On my way')).toBeOnTheScreen();
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
+});
+
 test('a member cannot delete another member’s post', async () => {
   await openFeed();
 

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
 import type {CrewSummary} from 'data/redux/crews/queries';
-import {listActiveMembers} from 'features/crews';
+import {isPublished, listActiveMembers} from 'features/crews';
 import {translate} from 'i18n';
 import {formatCrewName, formatPostSummary, formatPostTime} from 'i18n/crewText';
 import {CrewEmblem} from 'scenes/crew/parts/CrewEmblem';
@@ -62,8 +62,12 @@ export function CrewCard({
                 })}
           </Text>
           {lastPost && (
-            <Text variant="caption" tone="secondary">
-              {formatPostTime(lastPost.createdAt)}
+            <Text
+              variant="caption"
+              tone={isPublished(lastPost) ? 'secondary' : 'highlight'}>
+              {isPublished(lastPost)
+                ? formatPostTime(lastPost.createdAt)
+                : translate('crews.feed.pending')}
             </Text>
           )}
         </View>

@@ -14,7 +14,6 @@ import {
   type CrewPost,
   type LeaderboardPeriod,
   type LeaderboardRow,
-  type PublishedPost,
   type ReportedPost,
 } from 'features/crews';
 import {
@@ -34,7 +33,7 @@ const FEED_PAGE_SIZE = 40;
 
 export type CrewSummary = {
   crew: Crew;
-  lastPost: PublishedPost | null;
+  lastPost: CrewPost | null;
   unreadCount: number;
   reportCount: number;
 };
@@ -50,12 +49,30 @@ export type CrewSettings = {
   permission: PushPermission;
 };
 
-async function listCrewSummaries({
-  database,
-}: AppContext): Promise<CrewSummary[]> {
+/** Newest first. */
+async function listPendingPosts(
+  {database, services}: AppContext,
+  crewId: string,
+): Promise<CrewPost[]> {
+  const crew = await getCrew(database, crewId);
+  const entries = await listOutboxEntries(services.keyValueStorage);
+  return entries
+    .flatMap(entry =>
+      entry.type === 'post.new' && entry.crewId === crew?.id
+        ? [getPendingPost(entry, crew.myRef)]
+        : [],
+    )
+    .reverse();
+}
+
+async function listCrewSummaries(context: AppContext): Promise<CrewSummary[]> {
+  const {database} = context;
   const summaries: CrewSummary[] = [];
   for (const crew of await listCrews(database)) {
-    const [lastPost = null] = await listPosts(database, crew.id, {limit: 1});
+    const [lastPost = null] = [
+      ...(await listPendingPosts(context, crew.id)),
+      ...(await listPosts(database, crew.id, {limit: 1})),
+    ];
     const reports = isCrewOwner(crew)
       ? await listReports(database, crew.id)
       : [];
@@ -73,21 +90,6 @@ async function listCrewSummaries({
   return summaries.sort(
     (first, second) => getActiveAt(second) - getActiveAt(first),
   );
-}
-
-async function listPendingPosts(
-  {database, services}: AppContext,
-  crewId: string,
-): Promise<CrewPost[]> {
-  const crew = await getCrew(database, crewId);
-  const entries = await listOutboxEntries(services.keyValueStorage);
-  return entries
-    .flatMap(entry =>
-      entry.type === 'post.new' && entry.crewId === crew?.id
-        ? [getPendingPost(entry, crew.myRef)]
-        : [],
-    )
-    .reverse();
 }
 
 async function getFeedPage(
