@@ -186,7 +186,7 @@ export const crews = {
     nightFormula:
       'Night: %{first} for first place, %{second} for second, %{third} for third and %{other} for playing.',
     linkFormula:
-      'A result counts for whoever shared it and the members they linked. A match scored on two phones counts once.',
+      'A result counts for whoever shared it and the members they linked. A match that several members share counts once.',
   },
   members: {
     owner: 'Owner',

@@ -157,7 +157,7 @@ export const crews: typeof english = {
   report: {
     title: '¿Qué pasa con este mensaje?',
     hint: 'Quien administra el grupo verá el mensaje y el motivo, pero no quién lo ha denunciado.',
-    saved: 'Denunciado a quien administra el grupo',
+    saved: 'Denuncia enviada',
     reasons: {
       spam: 'Spam',
       abuse: 'Acoso o insultos',
@@ -179,7 +179,7 @@ export const crews: typeof english = {
     emptyMessage: 'Cuando alguien denuncie un mensaje, aparecerá aquí.',
   },
   leaderboard: {
-    period: {label: 'Periodo', recent: 'Últimos 30 días', all: 'Siempre'},
+    period: {label: 'Periodo', recent: 'Últimos 30 días', all: 'General'},
     leader: 'Líder',
     standings: 'Ranking',
     played: 'PJ',
@@ -194,12 +194,12 @@ export const crews: typeof english = {
     nightFormula:
       'Torneo: %{first} para el primer puesto, %{second} para el segundo, %{third} para el tercero y %{other} por jugar.',
     linkFormula:
-      'Un resultado cuenta para quien lo comparte y para los miembros que vincula. Un partido anotado en dos móviles cuenta una vez.',
+      'Un resultado cuenta para quien lo comparte y para los miembros que vincula. Si varios comparten el mismo partido, cuenta una vez.',
   },
   members: {
     owner: 'Admin',
     you: '%{name} (tú)',
-    joined: 'Se unió: %{day}',
+    joined: 'Desde el %{day}',
     blocked: 'Bloqueado',
     unblock: 'Desbloquear',
     transfer: 'Hacer admin',
