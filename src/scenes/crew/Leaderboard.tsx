@@ -57,6 +57,15 @@ export function Leaderboard({crew}: {crew: Crew}): ReactElement {
           text={translate('crews.leaderboard.loading')}
         />
       )}
+      <SegmentedControl<LeaderboardPeriod>
+        label={translate('crews.leaderboard.period.label')}
+        options={PERIODS.map(value => ({
+          value,
+          label: translate(`crews.leaderboard.period.${value}`),
+        }))}
+        value={period}
+        onChange={setPeriod}
+      />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {rows =>
           rows.some(row => row.playedCount > 0) ? (
@@ -70,15 +79,6 @@ export function Leaderboard({crew}: {crew: Crew}): ReactElement {
           )
         }
       </QueryContent>
-      <SegmentedControl<LeaderboardPeriod>
-        label={translate('crews.leaderboard.period.label')}
-        options={PERIODS.map(value => ({
-          value,
-          label: translate(`crews.leaderboard.period.${value}`),
-        }))}
-        value={period}
-        onChange={setPeriod}
-      />
       <Formula />
     </ScrollView>
   );

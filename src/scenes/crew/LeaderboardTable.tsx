@@ -32,7 +32,7 @@ function Leader({crew, row}: RowProps): ReactElement {
         <Text variant="label" tone="highlight" maxFontSizeMultiplier={1.3}>
           {translate('crews.leaderboard.leader')}
         </Text>
-        <Text variant="figure" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text variant="figure" numberOfLines={2}>
           {name}
         </Text>
       </View>
@@ -98,13 +98,13 @@ export function LeaderboardTable({
       {hasSoleLeader && <Leader crew={crew} row={rows[0]} />}
       <Card padding="rows">
         <View aria-hidden className="flex-row items-center justify-end py-2">
-          <Text
-            variant="label"
-            tone="secondary"
-            numberOfLines={1}
-            className="flex-1">
+          <FixedText
+            size={fontSizes.xs.size}
+            weight="bold"
+            color={colors.textSecondary}
+            style={{flex: 1, textTransform: 'uppercase'}}>
             {translate('crews.leaderboard.standings')}
-          </Text>
+          </FixedText>
           {COLUMNS.map(column => (
             <FixedText
               key={column}

@@ -1,6 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
@@ -39,15 +39,23 @@ function CrewScreen({summary}: {summary: CrewSummary}): ReactElement {
       <View className="gap-2 px-4 pb-1">
         {/* On a small phone, the keyboard leaves room for the feed or for this control. */}
         {!isComposing && (
-          <SegmentedControl
-            label={translate('crews.sections.label')}
-            options={CREW_SECTIONS.map(value => ({
-              value,
-              label: translate(`crews.sections.${value}`),
-            }))}
-            value={section}
-            onChange={setSection}
-          />
+          // With large text it scrolls sideways, because wrapped rows would cover the feed.
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerClassName="grow">
+            <View className="grow">
+              <SegmentedControl
+                label={translate('crews.sections.label')}
+                options={CREW_SECTIONS.map(value => ({
+                  value,
+                  label: translate(`crews.sections.${value}`),
+                }))}
+                value={section}
+                onChange={setSection}
+              />
+            </View>
+          </ScrollView>
         )}
         <CrewBanners summary={summary} />
       </View>
