@@ -1,5 +1,5 @@
 /**
- * Usage: npx tsx scripts/findWhistBaseRounds.ts
+ * Usage: npm run generate:whist
  * Prints the table of src/features/events/whistBaseRounds.ts.
  *
  * A base round yields a whist tournament when each difference between two

@@ -1,5 +1,5 @@
 /**
- * Usage: npx tsx scripts/generateFixtures.ts
+ * Usage: npm run generate:fixtures
  * Writes the stored formats of version 1 to test/fixtures/version1. Once that
  * version is released they must not change: add a directory for the next one.
  */

@@ -10,10 +10,10 @@ type PlayerRow = {
   created_at: number;
 };
 
-/** Includes the user and removed players. */
+/** Includes the user. Removed players come last, so that a search by name finds a merged duplicate only after the kept player. */
 export async function listPlayers(database: SqlExecutor): Promise<Player[]> {
   const rows = await database.executeSql<PlayerRow>(
-    'SELECT * FROM players ORDER BY name COLLATE NOCASE',
+    'SELECT * FROM players ORDER BY is_removed, name COLLATE NOCASE',
   );
   return rows.map(row => ({
     id: row.id,

@@ -95,4 +95,3 @@ export const breakpoints = {tablet: 600, wide: 960, short: 700} as const;
 export const SKEW_ANGLE_DEGREES = -12;
 
 /** Android ignores it; the phone app's `Skew` component works on both platforms. */
-export const SKEW_TRANSFORM = [{skewX: `${SKEW_ANGLE_DEGREES}deg`}];

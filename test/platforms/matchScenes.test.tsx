@@ -81,6 +81,28 @@ test('Rematch starts the same players in one tap', async () => {
   expect(getTeamPanel('B')).toHaveTextContent(/^Inés & Tom/);
 });
 
+describe('New match during a live match', () => {
+  async function pressNewMatch(winners: string) {
+    await launchWithMatches([buildMatch({winners})]);
+    await pressControl('Match options');
+    await pressControl(/^Back to Home/);
+    await pressControl('New match');
+  }
+
+  test('keeps a played match as unfinished', async () => {
+    await pressNewMatch('AB');
+    await pressControl('Save it and start anew');
+    await pressControl('Back');
+    expect(await screen.findByText('Unfinished')).toBeOnTheScreen();
+  });
+
+  test('drops a match without a rally', async () => {
+    await pressNewMatch('');
+    await pressControl('Back');
+    expect(await screen.findByText('Score your first match')).toBeOnTheScreen();
+  });
+});
+
 test('Edit players replaces a player and keeps the score', async () => {
   const services = await launchWithMatches([PADEL_WIN]);
   screen.unmount();

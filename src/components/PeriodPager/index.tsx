@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
+import {useChangeAnnouncement} from 'hooks/useChangeAnnouncement';
 
 type PeriodPagerProps = {
   title: string;
@@ -22,6 +23,7 @@ export function PeriodPager({
   isLastPeriod,
   onMove,
 }: PeriodPagerProps): ReactElement {
+  useChangeAnnouncement(title);
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
@@ -29,12 +31,7 @@ export function PeriodPager({
         label={previousLabel}
         onPress={() => onMove(-1)}
       />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        maxFontSizeMultiplier={1.5}
-        className="flex-1 text-center">
+      <Text role="heading" variant="heading" className="flex-1 text-center">
         {title}
       </Text>
       <IconButton

@@ -35,7 +35,12 @@ export function TabHeader({
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}>
           {title}
         </Text>
       </View>

@@ -51,7 +51,7 @@ export function SyncStatusCard(): ReactElement {
             <Icon icon={icon} color={color} size={24} />
           </View>
           <View accessible aria-live="polite" className="flex-1">
-            <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            <Text variant="heading">
               {translate(`sync.heading.${appearance}`)}
             </Text>
             <Text variant="caption" tone="secondary">

@@ -36,7 +36,7 @@ export const matchRulesSchema = z.discriminatedUnion('sport', [
 
 const playerIdsSchema = z.array(recordIdSchema).min(1).max(2);
 
-export const matchSetupSchema = z
+const matchSetupSchema = z
   .object({
     rules: matchRulesSchema,
     teamA: playerIdsSchema,
@@ -49,7 +49,7 @@ export const matchSetupSchema = z
 
 const loggedSchema = z.object({timestampMs: timestampSchema});
 
-export const loggedActionSchema = z.discriminatedUnion('type', [
+const loggedActionSchema = z.discriminatedUnion('type', [
   loggedSchema.extend({type: z.literal('rally'), winner: teamSchema}),
   loggedSchema.extend({
     type: z.literal('correctScore'),
@@ -84,5 +84,4 @@ export const matchSchema = z.object({
   actions: z.array(loggedActionSchema).max(MAX_ACTION_COUNT),
 });
 
-export type LoggedAction = z.infer<typeof loggedActionSchema>;
 export type Match = z.infer<typeof matchSchema>;

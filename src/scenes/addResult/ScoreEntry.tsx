@@ -2,6 +2,7 @@ import {Fragment, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Card} from 'components/Card';
+import {ErrorText} from 'components/ErrorText';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {
@@ -131,9 +132,7 @@ export function ScoreEntry({
               />
             )}
             {error && errorSetIndex === setIndex && (
-              <Text role="alert" variant="captionStrong" tone="teamB">
-                {formatEntryError(error, rules, entries)}
-              </Text>
+              <ErrorText text={formatEntryError(error, rules, entries)} />
             )}
           </Fragment>
         );

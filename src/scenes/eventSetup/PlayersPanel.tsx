@@ -7,10 +7,10 @@ import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorText} from 'components/ErrorText';
 import {NameChip} from 'components/NameChip';
 import {PlayerNameField} from 'components/PlayerNameField';
 import {SectionLabel} from 'components/SectionLabel';
-import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {colors} from 'theme/tokens';
 
@@ -60,9 +60,7 @@ export function PlayersPanel({
         onAdd={name => viewModel.addPlayers([name])}
       />
       {viewModel.playersError !== null && (
-        <Text role="alert" variant="captionStrong" tone="teamB">
-          {viewModel.playersError}
-        </Text>
+        <ErrorText text={viewModel.playersError} />
       )}
       {viewModel.isLocked && (
         <Banner icon={Crown} text={translate('events.freeLimit')} />

@@ -4,6 +4,7 @@ import type {Query} from 'components/QueryContent';
 import {useCountEventsQuery} from 'data/redux/events/queries';
 import {saveAsUnfinished, startRematch} from 'data/redux/liveMatch/thunks';
 import {useGetLatestMatchQuery} from 'data/redux/matches/queries';
+import {deleteMatch} from 'data/redux/matches/thunks';
 import type {Match} from 'features/matches';
 import {MY_PLAYER_ID} from 'features/players';
 import {useCommand} from 'hooks/useCommand';
@@ -49,9 +50,26 @@ export function useHomeViewModel(): HomeViewModel {
   const liveMatchWriter = useAppSelector(
     state => state.liveMatch.match?.writer ?? null,
   );
+  const unplayedMatchId = useAppSelector(({liveMatch: {match}}) =>
+    match?.actions.length === 0 ? match.id : null,
+  );
   const latestMatchQuery = useGetLatestMatchQuery();
   const {data: eventCount} = useCountEventsQuery();
   const [isEndLiveSheetOpen, setIsEndLiveSheetOpen] = useState(false);
+
+  function openMatchSetup(): void {
+    if (unplayedMatchId) {
+      // A match without a rally has nothing to keep.
+      runCommand(async () => {
+        await dispatch(deleteMatch(unplayedMatchId));
+        navigation.navigate('MatchSetup');
+      });
+    } else if (liveMatchWriter) {
+      setIsEndLiveSheetOpen(true);
+    } else {
+      navigation.navigate('MatchSetup');
+    }
+  }
 
   return {
     isFirstUse:
@@ -69,10 +87,7 @@ export function useHomeViewModel(): HomeViewModel {
       await dispatch(saveAsUnfinished());
       navigation.navigate('MatchSetup');
     },
-    openMatchSetup: () =>
-      liveMatchWriter
-        ? setIsEndLiveSheetOpen(true)
-        : navigation.navigate('MatchSetup'),
+    openMatchSetup,
     openEventSetup: () => navigation.navigate('EventSetup'),
     openSettings: () => navigation.navigate('Settings'),
     openCourtsMap: () => navigation.navigate('CourtsMap'),

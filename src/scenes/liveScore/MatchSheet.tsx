@@ -84,11 +84,15 @@ function CorrectionPage({viewModel}: PageProps): ReactElement {
 function EndPage({viewModel}: PageProps): ReactElement {
   return (
     <>
-      <Text tone="secondary">{translate('liveScore.end.message')}</Text>
-      <Button
-        label={translate('liveScore.end.save')}
-        onPress={viewModel.saveUnfinished}
-      />
+      {viewModel.match.actions.length > 0 && (
+        <>
+          <Text tone="secondary">{translate('liveScore.end.message')}</Text>
+          <Button
+            label={translate('liveScore.end.save')}
+            onPress={viewModel.saveUnfinished}
+          />
+        </>
+      )}
       <Button
         label={translate('liveScore.end.discard')}
         variant="danger"

@@ -7,6 +7,7 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import type {Match} from 'features/matches';
+import {useChangeAnnouncement} from 'hooks/useChangeAnnouncement';
 import {translate} from 'i18n';
 import {colors} from 'theme/tokens';
 
@@ -19,6 +20,8 @@ const MAX_FONT_SCALE = 1.3;
 export function WatchMatchBanner({match}: {match: Match}): ReactElement {
   const viewModel = useWatchMatchViewModel(match.id);
   const {linkState} = viewModel;
+  const statusText = translate(`watch.banner.${linkState}`);
+  useChangeAnnouncement(statusText);
   const isConnected = linkState === 'scoring';
   return (
     <View
@@ -38,7 +41,7 @@ export function WatchMatchBanner({match}: {match: Match}): ReactElement {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         numberOfLines={2}
         className="flex-1 py-1">
-        {translate(`watch.banner.${linkState}`)}
+        {statusText}
       </Text>
       <Pressable
         role="button"

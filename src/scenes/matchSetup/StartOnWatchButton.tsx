@@ -28,7 +28,7 @@ export function StartOnWatchButton(): ReactElement | null {
       variant="secondary"
       isBusy={isRunning}
       onPress={() => runCommand(startOnWatch)}
-      className="max-w-[48%]"
+      className="max-w-[60%]"
     />
   ) : null;
 }

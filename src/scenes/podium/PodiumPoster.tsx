@@ -3,8 +3,9 @@ import {View} from 'react-native';
 
 import {FixedText} from 'components/FixedText';
 import {GradientFill} from 'components/GradientFill';
+import {Skew} from 'components/Skew';
 import {translate} from 'i18n';
-import {colors, gradients, SKEW_TRANSFORM} from 'theme/tokens';
+import {colors, gradients} from 'theme/tokens';
 
 import {PodiumSteps} from './PodiumSteps';
 import type {PodiumViewModel} from './usePodiumViewModel';
@@ -35,13 +36,13 @@ export function PodiumPoster({
       className="justify-center gap-1 bg-background px-5"
       style={POSTER_SIZE}>
       <GradientFill colors={gradients.stage} direction="vertical" />
-      <View
-        className="self-center rounded-[5px] bg-highlight px-2.5 py-0.5"
-        style={{transform: SKEW_TRANSFORM}}>
-        <FixedText size={10} numberOfLines={1} color={colors.black}>
-          {viewModel.eventName.toUpperCase()}
-        </FixedText>
-      </View>
+      <Skew className="self-center">
+        <View className="rounded-[5px] bg-highlight px-2.5 py-0.5">
+          <FixedText size={10} numberOfLines={1} color={colors.black}>
+            {viewModel.eventName.toUpperCase()}
+          </FixedText>
+        </View>
+      </Skew>
       <FixedText
         size={viewModel.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 17 : 22}
         numberOfLines={3}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import type {Match} from 'features/matches';
-import {colors, radii, SKEW_TRANSFORM} from 'theme/tokens';
+import {colors, radii} from 'theme/tokens';
 
 import {Chip} from '../components/Chip';
 import {UndoIcon} from '../components/icons';
@@ -77,7 +77,7 @@ export function SummaryScene({match}: {match: Match}): ReactElement {
 
 const styles = StyleSheet.create({
   result: {alignItems: 'center'},
-  tag: {paddingHorizontal: 9, borderRadius: 5, transform: SKEW_TRANSFORM},
+  tag: {paddingHorizontal: 9, borderRadius: 5},
   figures: {flexDirection: 'row', gap: 14},
   figureValue: {lineHeight: 17},
   actions: {flexDirection: 'row', gap: 5, width: '86%'},
