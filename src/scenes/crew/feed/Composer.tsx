@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import {useMemo, type ReactElement} from 'react';
 import {Image, TextInput, View} from 'react-native';
 
+import {ErrorText} from 'components/ErrorText';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {formatPhotoUri, type PreparedPhoto} from 'features/crews';
@@ -50,9 +51,9 @@ export function Composer({crewId}: {crewId: string}): ReactElement {
     <View className="gap-2 border-t border-cardBorder px-4 pb-2 pt-2.5">
       {photo && <Attachment photo={photo} onRemove={viewModel.removePhoto} />}
       {excessLength > 0 && (
-        <Text role="alert" variant="captionStrong" tone="teamB">
-          {translate('crews.composer.tooLong', {count: excessLength})}
-        </Text>
+        <ErrorText
+          text={translate('crews.composer.tooLong', {count: excessLength})}
+        />
       )}
       <View className="flex-row items-end gap-2">
         <IconButton
