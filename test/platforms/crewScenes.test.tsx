@@ -123,3 +123,13 @@ test('an owner removes a reported post and renames the crew', async () => {
   expect(await screen.findByRole('heading', {name: 'Pros'})).toBeOnTheScreen();
   expect(await act(leo.listPosts)).toEqual([]);
 });
+
+test('a web address in a post opens in the browser', async () => {
+  const leo = await createMember('Leo');
+  await leo.sendPost('Book at https://club.example/courts.');
+  const {links} = await launchAndJoin(leo.link);
+
+  await pressControl('https://club.example/courts', 'link');
+
+  expect(links.openedUrls).toEqual(['https://club.example/courts']);
+});

@@ -10,3 +10,4 @@ export * from './photoMetadata';
 export * from './postContent';
 export * from './serverRecords';
 export * from './sharedResults';
+export * from './webLinks';

@@ -100,6 +100,7 @@ export const crews = {
   },
   feed: {
     pending: 'Pending',
+    linkFailed: 'That link couldn’t be opened.',
     pendingReason: 'Pending · %{reason}',
     reported: 'Reported',
     unreadable: 'This post can’t be shown. Updating Rallycall may help.',

@@ -102,6 +102,7 @@ export const crews: typeof english = {
   },
   feed: {
     pending: 'Pendiente',
+    linkFailed: 'No se ha podido abrir ese enlace.',
     pendingReason: 'Pendiente · %{reason}',
     reported: 'Denunciado',
     unreadable:

@@ -14,6 +14,7 @@ import {formatMemberName, formatPostTime} from 'i18n/crewText';
 import {colors} from 'theme/tokens';
 
 import {PostPhoto} from './PostPhoto';
+import {PostText} from './PostText';
 import {ResultCard} from './ResultCard';
 
 type PostViewProps = {
@@ -50,7 +51,7 @@ function PostBody({crew, post, onOpenNight}: PostViewProps): ReactElement {
           }
         />
       )}
-      {content.text !== '' && <Text selectable>{content.text}</Text>}
+      {content.text !== '' && <PostText text={content.text} />}
     </>
   );
 }
