@@ -43,6 +43,23 @@ test('writes only once the socket has connected', () => {
   expect(socket.write.mock.calls).toEqual([[BYTES]]);
 });
 
+test('disables the send delay once the socket has connected', () => {
+  const {socket} = connectSocket();
+
+  socket.emit('connect');
+
+  expect(socket.setNoDelay).toHaveBeenCalledWith(true);
+});
+
+test('sets no option on a socket that was closed while connecting', () => {
+  const {socket, connection} = connectSocket();
+
+  connection.close();
+  socket.emit('connect');
+
+  expect(socket.setNoDelay).not.toHaveBeenCalled();
+});
+
 test('writes nothing after the peer has ended the socket', () => {
   const {socket, connection} = connectSocket();
   socket.emit('connect');

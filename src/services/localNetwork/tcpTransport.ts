@@ -52,11 +52,19 @@ function wrapSocket(
     }
   }
 
-  socket.setNoDelay(true);
+  function handleOpen(): void {
+    state = 'open';
+    // The library defers an earlier call to `connect`, where it crashes Android if the socket was destroyed.
+    socket.setNoDelay(true);
+    queuedWrites.forEach(bytes => socket.write(bytes));
+  }
+
+  if (state === 'open') {
+    handleOpen();
+  }
   socket.on('connect', () => {
     if (state === 'connecting') {
-      state = 'open';
-      queuedWrites.forEach(bytes => socket.write(bytes));
+      handleOpen();
     }
   });
   socket.on('data', data => {
