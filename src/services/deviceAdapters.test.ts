@@ -1,6 +1,6 @@
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import NetInfo from '@react-native-community/netinfo';
-import {mkdir} from '@dr.pogodin/react-native-fs';
+import {copyFile, mkdir} from '@dr.pogodin/react-native-fs';
 import {open} from '@op-engineering/op-sqlite';
 import {deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {Platform} from 'react-native';
@@ -16,7 +16,11 @@ import {createDevicePhotoPicker} from './photoPicker/devicePhotoPicker';
 import {createDeviceScreenWakeLock} from './screenWakeLock/deviceScreenWakeLock';
 import {createDeviceSharing} from './sharing/deviceSharing';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({mkdir: jest.fn()}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  copyFile: jest.fn(),
+  mkdir: jest.fn(),
+}));
 jest.mock('@op-engineering/op-sqlite', () => ({
   IOS_LIBRARY_PATH: '/Library',
   open: jest.fn(),
@@ -47,6 +51,7 @@ const STORY_SIZE = {width: 1080, height: 1920};
 beforeEach(() => {
   jest.resetAllMocks();
   Platform.OS = 'ios';
+  open.mockReturnValue({execute: jest.fn()});
 });
 
 describe('image capture', () => {
@@ -78,6 +83,22 @@ describe('sharing', () => {
       message: '6-4',
       failOnCancel: false,
     });
+  });
+
+  test('shares a copy of an image outside the internal cache on Android', async () => {
+    Platform.OS = 'android';
+    await createDeviceSharing().shareImage('file:///sdcard/cache/story.png');
+    expect(copyFile).toHaveBeenCalledWith(
+      'file:///sdcard/cache/story.png',
+      'file:///cache/story.png',
+    );
+    expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/story.png');
+  });
+
+  test('does not copy an image onto itself on Android', async () => {
+    Platform.OS = 'android';
+    await createDeviceSharing().shareImage('file:///cache/story.png');
+    expect(copyFile).not.toHaveBeenCalled();
   });
 
   test('saves nothing when the permission is blocked', async () => {
@@ -125,6 +146,13 @@ test.each([
     name: `${name}.sqlite`,
     location: `/Library/${name}`,
   });
+});
+
+test('a database connection needs no temporary directory', async () => {
+  await createDeviceDatabaseFiles().openConnection('records');
+  expect(open.mock.results[0].value.execute).toHaveBeenCalledWith(
+    'PRAGMA temp_store = MEMORY',
+  );
 });
 
 test('the screen stays on until the last holder releases it', () => {

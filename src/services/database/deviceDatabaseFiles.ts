@@ -17,6 +17,8 @@ export function createDeviceDatabaseFiles(): DatabaseFiles {
       const location = `${rootDirectory}/${name}`;
       await mkdir(location, {NSURLIsExcludedFromBackupKey: name === 'health'});
       const connection = open({name: `${name}.sqlite`, location});
+      // Up to Android 12, SQLite finds no temporary directory, so a large sort or statement journal fails.
+      await connection.execute('PRAGMA temp_store = MEMORY');
       return {
         execute: async (sql, parameters) =>
           (await connection.execute(sql, parameters)).rows,

@@ -1,3 +1,4 @@
+import {CachesDirectoryPath, copyFile} from '@dr.pogodin/react-native-fs';
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import {Platform} from 'react-native';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
@@ -23,12 +24,23 @@ async function requestSavePermission(): Promise<boolean> {
   return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
 }
 
+/** On Android, a capture can be in the external cache, which react-native-share's file provider does not serve. */
+async function copyToInternalCache(uri: string): Promise<string> {
+  const cacheUri = `file://${CachesDirectoryPath}/${uri.split('/').at(-1)}`;
+  if (cacheUri !== uri) {
+    await copyFile(uri, cacheUri);
+  }
+  return cacheUri;
+}
+
 export function createDeviceSharing(): Sharing {
   return {
     async shareText(message) {
       await Share.open({message, failOnCancel: false});
     },
-    async shareImage(url) {
+    async shareImage(uri) {
+      const url =
+        Platform.OS === 'android' ? await copyToInternalCache(uri) : uri;
       await Share.open({url, type: 'image/png', failOnCancel: false});
     },
     async saveImage(uri) {
