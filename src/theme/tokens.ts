@@ -79,7 +79,7 @@ export const fontFamilies = {
 } as const;
 
 /** `maxScale` limits the system text size: large type needs to grow less than body text. */
-export const fontSizes = {
+const regularFontSizes = {
   xs: {size: 11, lineHeight: 15, maxScale: 2},
   sm: {size: 13, lineHeight: 18, maxScale: 2},
   base: {size: 15, lineHeight: 21, maxScale: 2},
@@ -87,7 +87,18 @@ export const fontSizes = {
   xl: {size: 22, lineHeight: 30, maxScale: 1.4},
   '2xl': {size: 28, lineHeight: 36, maxScale: 1.3},
   '3xl': {size: 34, lineHeight: 42, maxScale: 1.2},
-} as const;
+};
+
+export const COMPACT_MAX_SCALE = 1.3;
+
+/** The `-compact` sizes are for text in a fixed space, such as a table or a score panel. */
+export const fontSizes = {
+  ...regularFontSizes,
+  'xs-compact': {...regularFontSizes.xs, maxScale: COMPACT_MAX_SCALE},
+  'sm-compact': {...regularFontSizes.sm, maxScale: COMPACT_MAX_SCALE},
+  'base-compact': {...regularFontSizes.base, maxScale: COMPACT_MAX_SCALE},
+  'lg-compact': {...regularFontSizes.lg, maxScale: COMPACT_MAX_SCALE},
+};
 
 /** `tablet` and `wide` are window widths; `short` is a window height. */
 export const breakpoints = {tablet: 600, wide: 960, short: 700} as const;

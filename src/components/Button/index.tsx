@@ -69,7 +69,6 @@ export function Button({
         <Text
           variant={size === 'small' ? 'bodyStrong' : 'heading'}
           tone={isDisabled ? 'secondary' : enabledTone}
-          maxFontSizeMultiplier={1.5}
           className="shrink text-center">
           {label}
         </Text>

@@ -80,6 +80,7 @@ export function ScorePanel({
         <View className="min-h-8 flex-row items-center gap-2">
           <Text
             variant="heading"
+            isCompact
             tone={isSunlight ? 'inverse' : 'primary'}
             numberOfLines={1}
             className="flex-1">

@@ -17,17 +17,14 @@ function SetCell({set, team}: {set: SetScore; team: Team}): ReactElement {
   const isBehind = set.score[team] < set.score[getOpponent(team)];
   return (
     <View className="min-w-9 flex-row justify-center">
-      <Text
-        variant="figure"
-        tone={isBehind ? 'muted' : 'primary'}
-        maxFontSizeMultiplier={1.3}>
+      <Text variant="figure" tone={isBehind ? 'muted' : 'primary'}>
         {set.score[team]}
       </Text>
       {isBehind && set.tiebreakPoints && (
         <Text
           variant="footnoteStrong"
           tone="muted"
-          maxFontSizeMultiplier={1.3}
+          isCompact
           className="absolute -right-0.5 top-0">
           {set.tiebreakPoints[team]}
         </Text>

@@ -13,6 +13,7 @@ export function StackHeader({title, trailing}: HeaderProps): ReactElement {
       <Text
         role="heading"
         variant="heading"
+        isCompact
         numberOfLines={1}
         className="flex-1 text-center">
         {title}
@@ -31,7 +32,7 @@ export function TabHeader({
     <View className="min-h-16 flex-row items-center gap-2 px-4 py-1">
       <View className="shrink" style={{marginRight: 'auto'}}>
         {overline !== undefined && (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text variant="caption" tone="secondary" isCompact numberOfLines={1}>
             {overline}
           </Text>
         )}

@@ -33,10 +33,10 @@ export function StatTileGrid({
           onPress={onPress}
           className="grow basis-2/5">
           <Icon icon={icon} color={color} />
-          <Text variant="figure" maxFontSizeMultiplier={1.3} className="mt-1.5">
+          <Text variant="figure" className="mt-1.5">
             {value}
           </Text>
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" tone="secondary" isCompact>
             {label}
           </Text>
         </Card>

@@ -32,7 +32,7 @@ export function DeleteButton({
           onPress={onPress}
           className="flex-1 items-center justify-center gap-1 rounded-lg bg-accent active:opacity-70">
           <Icon icon={Trash} />
-          <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
+          <Text variant="bodyStrong" isCompact>
             {translate('common.delete')}
           </Text>
         </Pressable>

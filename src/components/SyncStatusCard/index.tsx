@@ -67,7 +67,7 @@ export function SyncStatusCard(): ReactElement {
             />
           )}
           {restorePercent !== null && (
-            <Text variant="figure" tone="teamA" maxFontSizeMultiplier={1.3}>
+            <Text variant="figure" tone="teamA">
               {formatPercent(restorePercent / 100)}
             </Text>
           )}

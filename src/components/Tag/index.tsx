@@ -24,7 +24,7 @@ export function Tag({label, tone = 'highlight'}: TagProps): ReactElement {
           variant="label"
           tone={tone === 'neutral' ? 'primary' : 'inverse'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}>
+          isCompact>
           {label}
         </Text>
       </View>

@@ -15,7 +15,7 @@ export function TextLink({label, onPress}: TextLinkProps): ReactElement {
       <Text
         variant="caption"
         tone="secondary"
-        maxFontSizeMultiplier={1.4}
+        isCompact
         className="text-center underline">
         {label}
       </Text>

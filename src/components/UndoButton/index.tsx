@@ -36,7 +36,7 @@ export const UndoButton = memo(function UndoButtonContent({
       <Text
         variant="heading"
         tone={isSunlight ? 'inverse' : 'primary'}
-        maxFontSizeMultiplier={1.2}>
+        isCompact>
         {translate('common.undo')}
       </Text>
     </Pressable>

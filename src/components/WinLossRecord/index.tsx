@@ -25,10 +25,7 @@ export function WinLossRecord({
       accessible
       role="img"
       aria-label={translate('people.winLoss', {wonCount, lostCount})}>
-      <Text
-        variant={variant}
-        tone={getTone(winLoss)}
-        maxFontSizeMultiplier={1.5}>
+      <Text variant={variant} tone={getTone(winLoss)} isCompact>
         {`${formatNumber(wonCount)}–${formatNumber(lostCount)}`}
       </Text>
     </View>

@@ -47,7 +47,7 @@ function DayCell({
         <Text
           variant={isFuture ? 'body' : 'bodyStrong'}
           tone={isFuture ? 'muted' : 'primary'}
-          maxFontSizeMultiplier={1.4}>
+          isCompact>
           {day.getDate()}
         </Text>
       </View>
@@ -80,7 +80,7 @@ export function Calendar(props: CalendarProps): ReactElement {
               key={day.getDay()}
               variant="label"
               tone="secondary"
-              maxFontSizeMultiplier={1.4}
+              isCompact
               className="flex-1 text-center">
               {formatDate(day.getTime(), {weekday: 'narrow'})}
             </Text>

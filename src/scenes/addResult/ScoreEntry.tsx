@@ -30,11 +30,11 @@ function ScoreRow({label, hint, score, onChange}: ScoreRowProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+        <Text variant="bodyStrong" isCompact>
           {label}
         </Text>
         {hint !== undefined && (
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" tone="secondary" isCompact>
             {hint}
           </Text>
         )}
@@ -89,7 +89,7 @@ export function ScoreEntry({
           role="heading"
           variant="label"
           tone="secondary"
-          maxFontSizeMultiplier={1.5}
+          isCompact
           className="flex-1">
           {translate('insights.addResult.score')}
         </Text>

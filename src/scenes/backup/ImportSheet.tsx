@@ -26,13 +26,10 @@ function CountTiles({counts}: {counts: ImportCounts}): ReactElement {
           key={name}
           accessible
           className="grow basis-1/4 items-center rounded-md bg-surface px-2 py-3">
-          <Text
-            variant="title"
-            tone={name === 'updated' ? 'primary' : 'teamA'}
-            maxFontSizeMultiplier={1.2}>
+          <Text variant="title" tone={name === 'updated' ? 'primary' : 'teamA'}>
             {formatNumber(counts[name])}
           </Text>
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
+          <Text variant="caption" tone="secondary" isCompact>
             {translate(`backup.import.count.${name}`, {count: counts[name]})}
           </Text>
         </View>

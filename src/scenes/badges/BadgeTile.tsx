@@ -31,7 +31,7 @@ export function BadgeTile({
       <Text
         variant={isCompact ? 'footnoteStrong' : 'captionStrong'}
         tone={isBadgeUnlocked(badge) ? 'primary' : 'secondary'}
-        maxFontSizeMultiplier={1.3}
+        isCompact
         className="self-stretch pt-1.5 text-center">
         {name}
       </Text>
@@ -39,7 +39,7 @@ export function BadgeTile({
         <Text
           variant="footnote"
           tone="secondary"
-          maxFontSizeMultiplier={1.5}
+          isCompact
           className="text-center">
           {status}
         </Text>

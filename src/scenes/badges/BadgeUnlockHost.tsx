@@ -71,16 +71,13 @@ function UnlockCard({badges}: {badges: Badge[]}): ReactElement {
             className="flex-1 flex-row items-center gap-1 active:opacity-70">
             <BadgeBurst badge={badges[0]} size={108} />
             <View className="flex-1 py-2">
-              <Text
-                variant="label"
-                tone="highlight"
-                maxFontSizeMultiplier={1.3}>
+              <Text variant="label" tone="highlight" isCompact>
                 {title}
               </Text>
               <Text
                 variant={isSingle ? 'figure' : 'bodyStrong'}
                 numberOfLines={3}
-                maxFontSizeMultiplier={1.3}>
+                isCompact>
                 {names}
               </Text>
             </View>

@@ -37,13 +37,13 @@ export function BoardHeader({
           role="heading"
           variant="heading"
           tone={isSunlightMode ? 'inverse' : 'primary'}
-          maxFontSizeMultiplier={1.3}>
+          isCompact>
           {translate('events.court', {number: game.courtIndex + 1})}
         </Text>
         <Text
           variant="caption"
           tone={isSunlightMode ? 'inverseSecondary' : 'secondary'}
-          maxFontSizeMultiplier={1.3}>
+          isCompact>
           {translate('events.round', {number: game.roundIndex + 1})}
         </Text>
       </View>

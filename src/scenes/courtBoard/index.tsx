@@ -61,7 +61,7 @@ function PairPanel({
               tone={isSunlight ? 'inverse' : 'primary'}
               numberOfLines={1}
               ellipsizeMode="middle"
-              maxFontSizeMultiplier={1.5}
+              isCompact
               className="flex-1">
               {serveText}
             </Text>
@@ -99,7 +99,7 @@ function Board({
           <Text
             variant="heading"
             tone={isSunlight ? 'inverse' : 'highlight'}
-            maxFontSizeMultiplier={1.3}
+            isCompact
             className="flex-1 text-right">
             {translate('events.pointsLeft', {count: remainingPointCount})}
           </Text>

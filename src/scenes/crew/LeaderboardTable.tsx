@@ -29,7 +29,7 @@ function Leader({crew, row}: RowProps): ReactElement {
         <Avatar name={name} isMe={row.authorRef === crew.myRef} size={48} />
       </View>
       <View className="flex-1">
-        <Text variant="label" tone="highlight" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" tone="highlight" isCompact>
           {translate('crews.leaderboard.leader')}
         </Text>
         <Text variant="figure" numberOfLines={2}>
@@ -38,7 +38,7 @@ function Leader({crew, row}: RowProps): ReactElement {
       </View>
       <View className="items-center">
         <FixedText size={40}>{formatNumber(row.points)}</FixedText>
-        <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" tone="secondary" isCompact>
           {translate('crews.leaderboard.points')}
         </Text>
       </View>
@@ -64,10 +64,7 @@ function TableRow({crew, row}: RowProps): ReactElement {
       </FixedText>
       <Avatar name={name} isMe={row.authorRef === crew.myRef} size={28} />
       <View className="flex-1 pl-2.5">
-        <Text
-          variant="bodyStrong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" numberOfLines={2} isCompact>
           {name}
         </Text>
       </View>

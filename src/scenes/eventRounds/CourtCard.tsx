@@ -66,7 +66,7 @@ function PairNames({game, team}: {game: EventGame; team: Team}): ReactElement {
           numberOfLines={1}
           // The end of a name tells namesakes apart.
           ellipsizeMode="middle"
-          maxFontSizeMultiplier={1.4}
+          isCompact
           className={clsx(team === 'B' && 'text-right')}>
           {getPlayerName(playerId)}
         </Text>
@@ -92,10 +92,7 @@ function ScoreButton({
       })}
       onPress={() => viewModel.openSheet({type: 'score', game, team})}
       className="min-h-14 min-w-14 items-center justify-center px-1 rounded-md border border-controlBorder bg-surface active:opacity-60">
-      <Text
-        variant="title"
-        tone={isGameStarted(game) ? 'primary' : 'muted'}
-        maxFontSizeMultiplier={1.2}>
+      <Text variant="title" tone={isGameStarted(game) ? 'primary' : 'muted'}>
         {isGameStarted(game) ? points : '–'}
       </Text>
     </Pressable>

@@ -27,7 +27,7 @@ function RoundHeading({viewModel}: RoundPanelProps): ReactElement {
       <View className="-mr-2 flex-row items-center">
         <Text role="heading" variant="title" className="flex-1">
           {translate('events.round', {number: shownRoundIndex + 1})}{' '}
-          <Text variant="heading" tone="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="heading" tone="muted" isCompact>
             {translate('events.play.of', {count: event.roundCount})}
           </Text>
         </Text>

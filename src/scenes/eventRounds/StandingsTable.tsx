@@ -15,15 +15,13 @@ import {
 import {MY_PLAYER_ID} from 'features/players';
 import {usePlayerNames} from 'hooks/usePlayerNames';
 import {formatNumber, joinDetails, translate} from 'i18n';
+import {COMPACT_MAX_SCALE} from 'theme/tokens';
 
 import type {EventRoundsViewModel} from './useEventRoundsViewModel';
 
 const RANKINGS = ['total', 'perGame'] as const;
 
 const CELL_WIDTH = 42;
-
-/** Beyond it, four columns leave no space for a name. */
-const MAX_FONT_SCALE = 1.3;
 
 /** On a narrower window, or with larger text, the names need the avatars' space. */
 const MIN_AVATAR_WINDOW_WIDTH = 360;
@@ -45,12 +43,15 @@ function Cell({
   variant = 'body',
   tone = 'secondary',
 }: CellProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    COMPACT_MAX_SCALE,
+  );
   return (
     <Text
       variant={variant}
       tone={tone}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      isCompact
       className="pl-1.5 text-right"
       style={{minWidth: CELL_WIDTH * fontScale}}>
       {text}
@@ -91,7 +92,7 @@ function StandingRowContent({
       <Text
         variant="bodyStrong"
         tone={rank === 1 && playedCount > 0 ? 'highlight' : 'secondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isCompact
         className="min-w-6 pr-1">
         {playedCount > 0 ? rank : '–'}
       </Text>
@@ -99,17 +100,11 @@ function StandingRowContent({
         <Avatar name={name} isMe={playerId === MY_PLAYER_ID} size={28} />
       )}
       <View className={hasAvatar ? 'flex-1 pl-2' : 'flex-1'}>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="bodyStrong" numberOfLines={2} isCompact>
           {name}
         </Text>
         {statusText && (
-          <Text
-            variant="footnote"
-            tone="secondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="footnote" tone="secondary" isCompact>
             {statusText}
           </Text>
         )}
@@ -147,7 +142,7 @@ export function StandingsTable({
             variant="label"
             tone="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isCompact
             className="flex-1">
             {translate('events.standings.title')}
           </Text>

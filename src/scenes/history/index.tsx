@@ -25,7 +25,7 @@ export default function History(): ReactElement {
           <Text
             variant="caption"
             tone="secondary"
-            maxFontSizeMultiplier={1.3}
+            isCompact
             numberOfLines={2}
             className="min-w-0 flex-1 text-right">
             {viewModel.countText}

@@ -54,7 +54,7 @@ function LiveHeaderContent({
         variant="caption"
         tone={isSunlightMode ? 'inverseSecondary' : 'secondary'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        isCompact
         className="flex-1">
         {joinDetails(stageText, formatClock(elapsedMs))}
       </Text>

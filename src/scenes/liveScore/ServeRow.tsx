@@ -53,10 +53,13 @@ export function ServeRow({
     <View className="flex-row items-center gap-2 pr-12">
       <ServeBall isSunlight={isSunlight} />
       <Text
-        variant="bodyStrong"
+        variant={side === 'receiverChoice' ? 'captionStrong' : 'bodyStrong'}
         tone={isSunlight ? 'inverse' : 'primary'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
+        ellipsizeMode="middle"
+        isCompact
         className="flex-1">
         {text}
       </Text>

@@ -47,7 +47,7 @@ export function StatusBand({
           {isHintShown && (
             <Text
               tone={isSunlight ? 'inverseSecondary' : 'secondary'}
-              maxFontSizeMultiplier={1.3}
+              isCompact
               className="text-right">
               {translate(
                 hasActions ? 'liveScore.holdToEnd' : 'liveScore.firstTapHint',

@@ -41,11 +41,7 @@ const SetScores = memo(function SetScoresContent({
   const tone = isSunlight ? 'inverse' : 'primary';
   return (
     <>
-      <Text
-        variant="figure"
-        tone={tone}
-        maxFontSizeMultiplier={1.3}
-        className="px-1 opacity-75">
+      <Text variant="figure" tone={tone} className="px-1 opacity-75">
         {setScoresText}
       </Text>
       {gamesWon !== null && (

@@ -13,9 +13,6 @@ import {colors} from 'theme/tokens';
 
 import {useWatchMatchViewModel} from './useWatchMatchViewModel';
 
-/** Larger text would leave no room for the score. */
-const MAX_FONT_SCALE = 1.3;
-
 /** The state of the link during a match that the watch scores, and the takeover. */
 export function WatchMatchBanner({match}: {match: Match}): ReactElement {
   const viewModel = useWatchMatchViewModel(match.id);
@@ -38,7 +35,7 @@ export function WatchMatchBanner({match}: {match: Match}): ReactElement {
         role="alert"
         variant="captionStrong"
         tone={isConnected ? 'primary' : 'highlight'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isCompact
         numberOfLines={2}
         className="flex-1 py-1">
         {statusText}
@@ -47,10 +44,7 @@ export function WatchMatchBanner({match}: {match: Match}): ReactElement {
         role="button"
         onPress={() => viewModel.setIsConfirming(true)}
         className="min-h-11 max-w-[36%] justify-center px-3 active:opacity-60">
-        <Text
-          variant="captionStrong"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="text-right">
+        <Text variant="captionStrong" isCompact className="text-right">
           {translate('watch.banner.takeOver')}
         </Text>
       </Pressable>

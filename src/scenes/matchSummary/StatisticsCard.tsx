@@ -50,10 +50,10 @@ function CellText({cell, team}: {cell: Cell; team: Team}): ReactElement {
       className={`grow basis-0 flex-wrap items-baseline gap-x-1 ${
         team === 'A' ? 'flex-row' : 'flex-row-reverse'
       }`}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+      <Text variant="bodyStrong" isCompact>
         {cell.text}
       </Text>
-      <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={1.5}>
+      <Text variant="footnote" tone="secondary" isCompact>
         {cell.fraction}
       </Text>
     </View>
@@ -77,7 +77,7 @@ function ComparisonRow({label, cells}: ComparisonRowProps): ReactElement {
         <Text
           variant="caption"
           tone="secondary"
-          maxFontSizeMultiplier={1.5}
+          isCompact
           className="max-w-[42%] text-center">
           {label}
         </Text>

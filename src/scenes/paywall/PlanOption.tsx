@@ -45,7 +45,7 @@ export function PlanOption({
           {translate(`paywall.planHint.${getOfferType(product)}`)}
         </Text>
       </View>
-      <Text variant="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" isCompact>
         {product.displayPrice}
       </Text>
     </Pressable>

@@ -46,7 +46,7 @@ export function PurchaseFooter({
           <Text
             variant="caption"
             tone="secondary"
-            maxFontSizeMultiplier={1.4}
+            isCompact
             className="-mb-3 text-center">
             {translate(`paywall.terms.${getOfferType(product)}`, {
               price: product.displayPrice,

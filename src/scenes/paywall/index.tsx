@@ -81,7 +81,7 @@ export default function Paywall(): ReactElement {
       <Text
         role="heading"
         variant={isShortScreen ? 'figure' : 'display'}
-        maxFontSizeMultiplier={1.3}>
+        isCompact>
         {translate(`paywall.headline.${viewModel.reason ?? 'general'}`)}
       </Text>
       {/* On a short screen the benefits would push every plan out of view. */}

@@ -29,7 +29,7 @@ function RelationCard({
   const hasNightGames = countPlayed(record, 'nightGames') > 0;
   return (
     <Card className="min-w-[47%] grow gap-1.5">
-      <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.5}>
+      <Text variant="label" tone="secondary" isCompact>
         {translate(`people.player.${relation}`)}
       </Text>
       <WinLossRecord winLoss={winLoss} variant="display" />
@@ -50,10 +50,7 @@ function RelationCard({
             <View
               key={source}
               className="flex-row flex-wrap justify-between gap-x-2">
-              <Text
-                variant="caption"
-                tone="secondary"
-                maxFontSizeMultiplier={1.5}>
+              <Text variant="caption" tone="secondary" isCompact>
                 {translate(`people.player.${source}`)}
               </Text>
               <WinLossRecord

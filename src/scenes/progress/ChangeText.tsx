@@ -22,7 +22,7 @@ export function ChangeText({change, sinceMs}: ChangeTextProps): ReactElement {
   const {sign, tone} = CHANGE_STYLES[change === 0 ? 'none' : direction];
   const text = `${sign}${Math.abs(change)}`;
   return (
-    <Text variant="bodyStrong" tone={tone} maxFontSizeMultiplier={1.5}>
+    <Text variant="bodyStrong" tone={tone} isCompact>
       {sinceMs === undefined
         ? text
         : translate('progress.trend.change', {

@@ -25,7 +25,7 @@ function SportToggle({sport, onPress}: SportToggleProps): ReactElement {
       aria-label={translate('progress.switchSport', {sport: sportName})}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 rounded-md bg-card px-3 active:opacity-60">
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
+      <Text variant="bodyStrong" isCompact>
         {sportName}
       </Text>
       <Icon icon={ArrowLeftRight} color={colors.teamA} size={16} />

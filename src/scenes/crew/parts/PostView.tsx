@@ -97,7 +97,7 @@ export function PostView(props: PostViewProps): ReactElement {
           <Text variant="bodyStrong" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" tone="secondary" isCompact>
             {formatPostTime(post.createdAt)}
           </Text>
         </View>
