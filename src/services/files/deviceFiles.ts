@@ -1,10 +1,4 @@
-import {
-  CachesDirectoryPath,
-  readFile,
-  stat,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -14,6 +8,7 @@ import {
 } from '@react-native-documents/picker';
 
 import type {Files, PickedFile} from '.';
+import {readTextInChunks, writeTextInChunks} from './textChunks';
 
 function ignoreCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -36,14 +31,10 @@ async function readPickedFile(
   }
   const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
   try {
-    if ((await stat(path)).size > maxByteCount) {
-      return {type: 'tooLarge'};
-    }
-    // `readFile` rejects bytes that are not UTF-8.
-    return await readFile(path).then(
-      (text): PickedFile => ({type: 'text', text}),
-      (): PickedFile => ({type: 'notText'}),
-    );
+    const {size} = await stat(path);
+    return size > maxByteCount
+      ? {type: 'tooLarge'}
+      : {type: 'text', text: await readTextInChunks(path, size)};
   } finally {
     await unlink(path);
   }
@@ -53,8 +44,8 @@ export function createDeviceFiles(): Files {
   return {
     async saveFile({name, mimeType, text}) {
       const path = `${CachesDirectoryPath}/${name}`;
-      await writeFile(path, text);
       try {
+        await writeTextInChunks(path, text);
         const results = await saveDocuments({
           sourceUris: [encodeURI(`file://${path}`)],
           fileName: name,

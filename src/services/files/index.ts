@@ -2,7 +2,8 @@ export type TextFile = {name: string; mimeType: string; text: string};
 
 export type PickedFile =
   | {type: 'text'; text: string}
-  | {type: 'notText' | 'tooLarge' | 'cancelled'};
+  | {type: 'tooLarge'}
+  | {type: 'cancelled'};
 
 /** The system's file dialogs. */
 export type Files = {

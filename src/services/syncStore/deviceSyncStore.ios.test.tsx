@@ -7,6 +7,7 @@ const mockCloud = {
   isCloudAvailable: jest.fn(),
   readdir: jest.fn(),
   exists: jest.fn(),
+  readFile: jest.fn(),
   triggerSync: jest.fn(),
   writeFile: jest.fn(),
   unlink: jest.fn(),
@@ -37,10 +38,15 @@ test('a placeholder is listed under the name of its file', async () => {
   expect(await store.listFiles()).toEqual(['a.json', 'b.json']);
 });
 
-test('reading a placeholder starts its download', async () => {
-  expect(await store.readFile('b.json')).toBeNull();
-  expect(mockCloud.triggerSync).toHaveBeenCalledWith('/b.json');
-});
+test.each(['ERR_FILE_NOT_FOUND', 'ERR_READ_ERROR'])(
+  'a read that fails with %s starts a download',
+  async code => {
+    mockCloud.triggerSync.mockClear();
+    mockCloud.readFile.mockRejectedValue({code});
+    expect(await store.readFile('b.json')).toBeNull();
+    expect(mockCloud.triggerSync).toHaveBeenCalledWith('/b.json');
+  },
+);
 
 test('deleting a file that is not downloaded deletes its placeholder', async () => {
   await store.deleteFile('b.json');

@@ -27,6 +27,17 @@ async function runInContainer<Result>(
   }
 }
 
+/** One unreadable file must not stop the other downloads, or the uploads. */
+function ignoreUnavailableFile(error: {code?: string}): null {
+  if (
+    error.code === CloudStorageErrorCode.FILE_NOT_FOUND ||
+    error.code === CloudStorageErrorCode.READ_ERROR
+  ) {
+    return null;
+  }
+  throw error;
+}
+
 /** The system uploads written files later, so being offline or out of space is not detectable. */
 export function createDeviceSyncStore(): SyncStore {
   const cloud = new CloudStorage(CloudStorageProvider.ICloud, {
@@ -49,12 +60,14 @@ export function createDeviceSyncStore(): SyncStore {
       }),
     readFile: name =>
       runInContainer(async () => {
-        if (await cloud.exists(`/${name}`)) {
-          return cloud.readFile(`/${name}`);
+        const text = await cloud
+          .readFile(`/${name}`)
+          .catch(ignoreUnavailableFile);
+        if (text === null) {
+          // It rejects for a file that another device has deleted since the listing.
+          await cloud.triggerSync(`/${name}`).catch(() => undefined);
         }
-        // It rejects for a file that another device has deleted since the listing.
-        await cloud.triggerSync(`/${name}`).catch(() => undefined);
-        return null;
+        return text;
       }),
     writeFile: (name, text) =>
       runInContainer(() => cloud.writeFile(`/${name}`, text)),
