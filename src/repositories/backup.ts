@@ -22,7 +22,7 @@ import type {AppServices} from 'services';
 import {getMatchHealth, saveMatchHealth} from './matchHealth';
 import {readEntry} from './syncEntries';
 import {listAllKeys} from './syncFiles';
-import {mergeEntry} from './syncMerge';
+import {hasMissingIdentity, mergeEntry} from './syncMerge';
 import {getOrCreateDeviceId} from './syncState';
 import {claimLocalChanges, getLocalVersions} from './syncVersions';
 
@@ -98,7 +98,7 @@ function getCountName(
 
 async function planImport(
   database: SqlExecutor,
-  healthDatabase: SqlExecutor,
+  {healthDatabase, services}: BackupContext,
   backup: Backup,
   deviceId: string,
 ): Promise<ImportPlan> {
@@ -112,7 +112,11 @@ async function planImport(
         ? supersedeDeletion(backupEntry, local, deviceId)
         : backupEntry;
     const {isValueNewer, isLineupNewer} = decideMerge(local, entry);
-    if (isValueNewer || isLineupNewer) {
+    if (
+      isValueNewer ||
+      isLineupNewer ||
+      (await hasMissingIdentity(services.secureStorage, entry, local))
+    ) {
       entries.push(entry);
       const countName = getCountName(entry, local);
       if (countName) {
@@ -134,30 +138,27 @@ async function planImport(
 }
 
 export async function previewImport(
-  {database, healthDatabase, services}: BackupContext,
+  context: BackupContext,
   backup: Backup,
 ): Promise<ImportCounts> {
+  const {database, services} = context;
   const deviceId = await getOrCreateDeviceId(database, services.syncStore);
   await database.runTransaction(transaction =>
     claimLocalChanges(transaction, deviceId),
   );
-  return (await planImport(database, healthDatabase, backup, deviceId)).counts;
+  return (await planImport(database, context, backup, deviceId)).counts;
 }
 
 /** A failed write to either database rolls both back. */
 export async function importBackup(
-  {database, healthDatabase, services}: BackupContext,
+  context: BackupContext,
   backup: Backup,
 ): Promise<void> {
+  const {database, healthDatabase, services} = context;
   const deviceId = await getOrCreateDeviceId(database, services.syncStore);
   await database.runTransaction(async transaction => {
     await claimLocalChanges(transaction, deviceId);
-    const plan = await planImport(
-      transaction,
-      healthDatabase,
-      backup,
-      deviceId,
-    );
+    const plan = await planImport(transaction, context, backup, deviceId);
     for (const entry of plan.entries) {
       await mergeEntry(transaction, services.secureStorage, entry, null);
     }

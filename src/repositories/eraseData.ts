@@ -2,7 +2,9 @@ import type {Transaction} from 'data/sqlite/database';
 import type {Databases} from 'data/sqlite/openDatabases';
 import {MY_PLAYER_ID} from 'features/players';
 
+import {getLiveMatch} from './matchQueries';
 import {updateSyncState} from './syncState';
+import {saveWatchReceipt} from './watchReceipts';
 
 async function deleteAllRows(transaction: Transaction): Promise<void> {
   const tables = await transaction.executeSql<{name: string}>(
@@ -23,7 +25,15 @@ export async function eraseDatabases(
   await database.executeSql('PRAGMA secure_delete = ON');
   await healthDatabase.runTransaction(deleteAllRows);
   await database.runTransaction(async transaction => {
+    const liveMatch = await getLiveMatch(transaction);
     await deleteAllRows(transaction);
+    if (liveMatch?.source === 'watch') {
+      // Without a closed receipt, the watch's next message would recreate the match.
+      await saveWatchReceipt(transaction, liveMatch.id, {
+        revision: 0,
+        isClosed: true,
+      });
+    }
     await transaction.executeSql("INSERT INTO players VALUES (?, '', 0, 0)", [
       MY_PLAYER_ID,
     ]);

@@ -40,6 +40,15 @@ export async function deleteKnownFile(
   await database.executeSql('DELETE FROM sync_files WHERE name = ?', [name]);
 }
 
+/** Makes the next sync read the files with `crew` entries again. */
+export async function markCrewFilesUnread(
+  database: SqlExecutor,
+): Promise<void> {
+  await database.executeSql(
+    "DELETE FROM sync_files WHERE name IN (SELECT file_name FROM sync_copies WHERE entry_type = 'crew')",
+  );
+}
+
 /** A null `fileName` queues the records for upload. */
 export async function setCopyFile(
   transaction: Transaction,

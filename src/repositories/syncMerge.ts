@@ -3,10 +3,12 @@ import {
   decideMerge,
   mergeMatches,
   type Entry,
+  type LocalVersions,
   type MergeDecision,
 } from 'features/sync';
 import type {SecureStorage} from 'services/secureStorage';
 
+import {listIdentities} from './crewIdentities';
 import {getMatch} from './matchQueries';
 import {writeEntryRows} from './syncEntries';
 import {replaceMissingCopy, setCopyFile} from './syncFiles';
@@ -56,6 +58,26 @@ async function saveNewerVersions(
 }
 
 /**
+ * True when `entry` is a stored crew with an identity that the keychain lacks. Its
+ * version cannot tell: Android's system backup restores the database but not the keychain.
+ */
+export async function hasMissingIdentity(
+  secureStorage: SecureStorage,
+  entry: Entry,
+  local: LocalVersions,
+): Promise<boolean> {
+  if (entry.type !== 'crew' || !entry.value || local.state !== 'stored') {
+    return false;
+  }
+  const storedRefs = (await listIdentities(secureStorage)).map(
+    identity => identity.authorRef,
+  );
+  return entry.value.identities.some(
+    identity => !storedRefs.includes(identity.authorRef),
+  );
+}
+
+/**
  * Stores the parts of `entry` that are newer than the local record. `fileName` is
  * the cloud file that holds it, or null for a backup. Call `claimLocalChanges` first.
  */
@@ -65,13 +87,15 @@ export async function mergeEntry(
   entry: Entry,
   fileName: string | null,
 ): Promise<MergeOutcome> {
-  const decision = decideMerge(
-    await getLocalVersions(transaction, entry),
-    entry,
-  );
+  const local = await getLocalVersions(transaction, entry);
+  const decision = decideMerge(local, entry);
   if (!decision.isValueNewer && !decision.isLineupNewer) {
     if (decision.isEntryCurrent && fileName !== null) {
       await replaceMissingCopy(transaction, entry, fileName);
+    }
+    if (await hasMissingIdentity(secureStorage, entry, local)) {
+      await writeEntryRows(transaction, secureStorage, entry);
+      return 'changed';
     }
     return 'unchanged';
   }

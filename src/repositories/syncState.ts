@@ -3,6 +3,8 @@ import type {AccountLink} from 'features/sync';
 import {createRandomId} from 'services/random';
 import type {SyncStore} from 'services/syncStore';
 
+import {markCrewFilesUnread} from './syncFiles';
+
 export type SyncState = {
   isEnabled: boolean;
   /** Null until the first sync. */
@@ -54,6 +56,8 @@ export async function getOrCreateDeviceId(
   if (device?.installationId === installationId) {
     return device.id;
   }
+  // A copied database can arrive without the keychain's crew identities.
+  await markCrewFilesUnread(database);
   const id = createRandomId();
   await updateSyncState(database, {device: {id, installationId}});
   return id;

@@ -85,8 +85,8 @@ export function pickBackupFile(): AppThunk<Promise<PickedBackup | null>> {
     if (file.type === 'cancelled') {
       return null;
     }
-    if (file.type !== 'text') {
-      return {refusal: file.type === 'tooLarge' ? 'tooLarge' : 'foreign'};
+    if (file.type === 'tooLarge') {
+      return {refusal: 'tooLarge'};
     }
     const result = parseBackup(file.text);
     if ('refusal' in result) {

@@ -36,6 +36,7 @@ async function linkAccount(
 async function exchangeChanges(
   context: AppContext,
   listener: DownloadListener,
+  damagedFileNames: Set<string>,
 ): Promise<SyncStatus> {
   const {database, services} = context;
   const {isEnabled, accountLink} = await getSyncState(database);
@@ -49,7 +50,13 @@ async function exchangeChanges(
   }
   const deviceId = await getOrCreateDeviceId(database, services.syncStore);
   // The download comes first, so that a full account can still be restored.
-  const status = await downloadChanges(context, deviceId, fileNames, listener);
+  const status = await downloadChanges(
+    context,
+    deviceId,
+    fileNames,
+    listener,
+    damagedFileNames,
+  );
   if (accountLink === null) {
     await linkAccount(context, fileNames);
   }
@@ -64,9 +71,10 @@ async function exchangeChanges(
 export async function syncWithCloud(
   context: AppContext,
   listener: DownloadListener,
+  damagedFileNames = new Set<string>(),
 ): Promise<SyncStatus> {
   try {
-    return await exchangeChanges(context, listener);
+    return await exchangeChanges(context, listener, damagedFileNames);
   } catch (error) {
     if (error instanceof SyncStoreError) {
       return error.failure;

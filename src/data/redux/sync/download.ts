@@ -64,7 +64,7 @@ async function mergeEntries(
   return isComplete;
 }
 
-/** A file becomes known only once all of it is merged. Until then, each sync reads it again. */
+/** A file becomes known only once all of it is merged. */
 async function downloadFile(
   context: AppContext,
   source: {deviceId: string; fileName: string},
@@ -100,12 +100,16 @@ async function downloadFile(
   return isDamaged ? 'damagedFile' : 'synced';
 }
 
-/** Merges the record files among `fileNames` that this device has not read. */
+/**
+ * Merges the record files among `fileNames` that this device has not read. It
+ * skips those in `damagedFileNames`, and adds to it the ones that it finds damaged.
+ */
 export async function downloadChanges(
   context: AppContext,
   deviceId: string,
   fileNames: string[],
   listener: DownloadListener,
+  damagedFileNames: Set<string>,
 ): Promise<DownloadStatus> {
   const {database} = context;
   const knownNames = await listKnownFileNames(database);
@@ -115,20 +119,23 @@ export async function downloadChanges(
   const unreadNames = fileNames.filter(
     name =>
       findFormatVersion(name) === SYNC_FORMAT_VERSION &&
-      !knownNames.includes(name),
+      !knownNames.includes(name) &&
+      !damagedFileNames.has(name),
   );
-  const statuses: DownloadStatus[] = [];
+  let isWaiting = false;
   for (const [index, fileName] of unreadNames.entries()) {
     const onProgress = (ratio: number): void =>
       listener.onProgress((index + ratio) / unreadNames.length);
     onProgress(0);
-    statuses.push(
-      await downloadFile(
-        context,
-        {deviceId, fileName},
-        {...listener, onProgress},
-      ),
+    const status = await downloadFile(
+      context,
+      {deviceId, fileName},
+      {...listener, onProgress},
     );
+    isWaiting ||= status === 'waitingForFiles';
+    if (status === 'damagedFile') {
+      damagedFileNames.add(fileName);
+    }
   }
 
   // The records of a missing file may have been compacted into a file that cannot be read yet.
@@ -137,9 +144,11 @@ export async function downloadChanges(
   ) {
     return 'updateRequired';
   }
-  if (statuses.includes('waitingForFiles')) {
+  if (isWaiting) {
     return 'waitingForFiles';
   }
   await queueMissingCopies(database);
-  return statuses.includes('damagedFile') ? 'damagedFile' : 'synced';
+  return fileNames.some(name => damagedFileNames.has(name))
+    ? 'damagedFile'
+    : 'synced';
 }

@@ -5,12 +5,13 @@ import {
   delay,
   flush,
   race,
+  select,
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
 
 import {matchRecordChange} from 'data/redux/sagaHelpers';
-import type {SagaContext} from 'data/redux/types';
+import type {RootState, SagaContext} from 'data/redux/types';
 import type {SyncStatus} from 'features/sync';
 
 import {requestSync} from './slice';
@@ -25,6 +26,13 @@ const POLL_INTERVALS_MS: Partial<Record<SyncStatus, number>> = {
   // Each attempt sends a file that the cloud then refuses.
   full: 300_000,
 };
+
+/** A live match keeps the screen on for an hour or more, so polling pauses to save the battery. */
+function* waitForPoll(status: SyncStatus): SagaGenerator<void> {
+  do {
+    yield* delay(POLL_INTERVALS_MS[status] ?? POLL_INTERVAL_MS);
+  } while (yield* select((state: RootState) => state.liveMatch.match !== null));
+}
 
 /** Syncs at launch, after changes, on entering and leaving the foreground, and on reconnecting. */
 export function* runSyncSaga({
@@ -50,15 +58,22 @@ export function* runSyncSaga({
     yield* delay(CHANGE_DELAY_MS);
   }
 
+  // A poll skips these files. A request reads them again, in case only the transfer was damaged.
+  const damagedFileNames = new Set<string>();
+
+  function* waitForRequest(): SagaGenerator<void> {
+    yield* take(requests);
+    damagedFileNames.clear();
+  }
+
   try {
     while (true) {
       yield* flush(changes);
-      const status = yield* call(() => dispatch(runSync()));
-      const pollDelay = delay(POLL_INTERVALS_MS[status] ?? POLL_INTERVAL_MS);
+      const status = yield* call(() => dispatch(runSync(damagedFileNames)));
       yield* race([
-        take(requests),
+        call(waitForRequest),
         call(waitForChange),
-        ...(isForeground ? [pollDelay] : []),
+        ...(isForeground ? [call(waitForPoll, status)] : []),
       ]);
     }
   } finally {

@@ -1,9 +1,11 @@
 import {Mutex} from 'async-mutex';
 
+import {unpairDisplay} from 'data/redux/display/slice';
 import {showNotice} from 'data/redux/notice/slice';
 import {invalidateRecords, RECORD_TAGS} from 'data/redux/recordsApi';
 import {resetUserState} from 'data/redux/resetUserState';
 import type {AppThunk} from 'data/redux/types';
+import {changeWatchState} from 'data/redux/watch/slice';
 import type {Entry, SyncStatus} from 'features/sync';
 import {formatNumber, translate} from 'i18n';
 import {eraseCrewData} from 'repositories/crewAccess';
@@ -17,6 +19,7 @@ import {
 } from 'repositories/syncState';
 
 import {eraseCloud, syncWithCloud} from './cloud';
+import type {DownloadListener} from './download';
 import {refreshRecords} from './refreshRecords';
 import {
   finishSync,
@@ -34,13 +37,15 @@ function loadStoredState(): AppThunk {
   };
 }
 
-function syncAndRefresh(): AppThunk<Promise<SyncStatus>> {
+function syncAndRefresh(
+  damagedFileNames: Set<string>,
+): AppThunk<Promise<SyncStatus>> {
   return async (dispatch, getState, context) => {
     const isRestore = !(await getSyncState(context.database)).lastSyncedAt;
     const changedTypes = new Set<Entry['type']>();
     let matchCount = 0;
     try {
-      return await syncWithCloud(context, {
+      const listener: DownloadListener = {
         onProgress(ratio) {
           const percent = isRestore ? Math.floor(ratio * 100) : null;
           const {isSyncing, restorePercent} = getState().sync;
@@ -52,7 +57,8 @@ function syncAndRefresh(): AppThunk<Promise<SyncStatus>> {
           changedTypes.add(type);
           matchCount += type === 'match' && value ? 1 : 0;
         },
-      });
+      };
+      return await syncWithCloud(context, listener, damagedFileNames);
     } finally {
       await dispatch(refreshRecords(changedTypes));
       await dispatch(loadStoredState());
@@ -68,10 +74,12 @@ function syncAndRefresh(): AppThunk<Promise<SyncStatus>> {
 }
 
 /** Never rejects: a failure becomes the status. */
-export function runSync(): AppThunk<Promise<SyncStatus>> {
+export function runSync(
+  damagedFileNames: Set<string>,
+): AppThunk<Promise<SyncStatus>> {
   return dispatch =>
     syncLock.runExclusive(async () => {
-      const status = await dispatch(syncAndRefresh()).catch(
+      const status = await dispatch(syncAndRefresh(damagedFileNames)).catch(
         (): SyncStatus => 'failed',
       );
       dispatch(finishSync(status));
@@ -116,7 +124,7 @@ export type EraseScope = 'device' | 'everywhere';
 
 /** When the cloud cannot be erased, it rejects before anything local is deleted. */
 export function eraseAllData(scope: EraseScope): AppThunk {
-  return (dispatch, _getState, context) =>
+  return (dispatch, getState, context) =>
     syncLock.runExclusive(async () => {
       const {database, services} = context;
       if (scope === 'everywhere') {
@@ -130,7 +138,12 @@ export function eraseAllData(scope: EraseScope): AppThunk {
       await eraseDatabases(context, {
         isSyncEnabled: isEnabled && scope === 'everywhere',
       });
+      // The reset alone would leave the display's socket open.
+      dispatch(unpairDisplay());
+      // The watch link reports its status only when that changes.
+      const {status} = getState().watch;
       dispatch(resetUserState());
+      dispatch(changeWatchState({status}));
       dispatch(invalidateRecords([...RECORD_TAGS]));
       dispatch(requestSync());
     });

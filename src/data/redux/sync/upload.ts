@@ -43,21 +43,33 @@ async function uploadBatch(
   });
 }
 
-/** Resolves with false when a record stays queued: it is the live match, or changed meanwhile. */
+/**
+ * Resolves with false when a record stays queued: it is the live match, or changed meanwhile.
+ * A record that cannot be read or encoded rejects only after the others are uploaded.
+ */
 async function uploadQueuedRecords(
   context: AppContext,
   deviceId: string,
 ): Promise<boolean> {
   const {database, services} = context;
   let isComplete = true;
+  const errors: unknown[] = [];
   let batch = createBatch();
   for (const key of await listQueuedKeys(database)) {
-    const entry = await readEntry(database, services.secureStorage, key);
-    if (!entry) {
+    const serializedEntry = await readEntry(
+      database,
+      services.secureStorage,
+      key,
+    )
+      .then(entry => entry && serializeEntry(entry))
+      .catch(error => {
+        errors.push(error);
+        return null;
+      });
+    if (serializedEntry === null) {
       isComplete = false;
       continue;
     }
-    const serializedEntry = serializeEntry(entry);
     batch.keys.push(key);
     batch.serializedEntries.push(serializedEntry);
     batch.byteCount += serializedEntry.length;
@@ -68,6 +80,9 @@ async function uploadQueuedRecords(
   }
   if (batch.keys.length > 0) {
     await uploadBatch(context, deviceId, batch);
+  }
+  if (errors.length > 0) {
+    throw errors[0];
   }
   return isComplete;
 }
