@@ -6,16 +6,31 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
+import type {Database} from 'data/sqlite/database';
 import {exportBackup} from 'repositories/backup';
 import {MATCH_START} from 'test/builders/matches';
 import {openDevice} from 'test/sync/devices';
-import {saveEveryRecordType} from 'test/sync/records';
+import {saveDeviceRecords, saveSyncedRecords} from 'test/sync/fixtureRecords';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../test/fixtures/version1');
 
+async function assertNoEmptyTable(database: Database): Promise<void> {
+  const tables = await database.executeSql<{name: string}>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  for (const {name} of tables) {
+    if ((await database.executeSql(`SELECT 1 FROM ${name}`)).length === 0) {
+      throw new Error(
+        `Table ${name} has no row; add one in test/sync/fixtureRecords.ts`,
+      );
+    }
+  }
+}
+
 async function generateFixtures(): Promise<void> {
   const device = await openDevice();
-  await saveEveryRecordType(device);
+  await saveSyncedRecords(device);
+  await saveDeviceRecords(device);
   await device.runSync();
   const options = {hasHealth: true, hasCrewAccess: true};
   const contents: Record<string, string | Uint8Array> = {
@@ -26,6 +41,7 @@ async function generateFixtures(): Promise<void> {
     ['records', device.database],
     ['health', device.healthDatabase],
   ] as const) {
+    await assertNoEmptyTable(database);
     // The smallest page size keeps a file of many nearly empty tables small.
     await database.executeSql('PRAGMA page_size = 512');
     await database.executeSql('VACUUM');

@@ -8,7 +8,12 @@ import {getMatchHealth} from 'repositories/matchHealth';
 import {MEASURED_HEALTH} from 'test/builders/measurements';
 import {createFakeDatabaseFiles} from 'test/fakes/fakeDatabaseFiles';
 import {createSyncedServices, openDevice} from 'test/sync/devices';
-import {CREW_ACCESS, saveEveryRecordType} from 'test/sync/records';
+import {
+  DEVICE_TABLES,
+  saveDeviceRecords,
+  saveSyncedRecords,
+} from 'test/sync/fixtureRecords';
+import {CREW_ACCESS} from 'test/sync/records';
 
 function readFixture(fileName) {
   return readFileSync(path.join(__dirname, '../fixtures/version1', fileName));
@@ -40,23 +45,43 @@ async function openCloudFixture() {
   return device;
 }
 
-const WITH_HEALTH = [
-  ['database', openDatabaseFixture],
-  ['backup file', openBackupFixture],
-];
+async function dumpDatabase(device) {
+  const rowsByTable = await device.dumpRecords();
+  for (const table of DEVICE_TABLES) {
+    rowsByTable[table] = await device.database.executeSql(
+      `SELECT * FROM ${table}`,
+    );
+  }
+  return rowsByTable;
+}
 
-test.each([...WITH_HEALTH, ['cloud', openCloudFixture]])(
+test('the database of version 1 opens with every row', async () => {
+  const reference = await openDevice();
+  await saveSyncedRecords(reference);
+  await saveDeviceRecords(reference);
+  expect(await dumpDatabase(await openDatabaseFixture())).toEqual(
+    await dumpDatabase(reference),
+  );
+});
+
+test.each([
+  ['backup file', openBackupFixture],
+  ['cloud', openCloudFixture],
+])(
   'the %s of version 1 opens with every record',
   async (_name, openFixture) => {
     const device = await openFixture();
     const reference = await openDevice();
-    await saveEveryRecordType(reference);
+    await saveSyncedRecords(reference);
     expect(await device.dumpRecords()).toEqual(await reference.dumpRecords());
     expect(await listCrews(device.database)).toMatchObject(CREW_ACCESS.crews);
   },
 );
 
-test.each(WITH_HEALTH)(
+test.each([
+  ['database', openDatabaseFixture],
+  ['backup file', openBackupFixture],
+])(
   'the %s of version 1 opens with its health values',
   async (_name, openFixture) => {
     const {healthDatabase} = await openFixture();
