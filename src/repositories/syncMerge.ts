@@ -1,6 +1,7 @@
 import type {Transaction} from 'data/sqlite/database';
 import {
   decideMerge,
+  isLogContinuation,
   mergeMatches,
   type Entry,
   type LocalVersions,
@@ -103,7 +104,13 @@ export async function mergeEntry(
   let mergedEntry = entry;
   if (entry.type === 'match') {
     const localMatch = await getMatch(transaction, entry.id);
-    if (localMatch?.status === 'live') {
+    // A system backup can restore a match as live that the old phone went on to finish.
+    const wasEndedElsewhere =
+      decision.isValueNewer &&
+      localMatch &&
+      entry.value &&
+      isLogContinuation(localMatch, entry.value);
+    if (localMatch?.status === 'live' && !wasEndedElsewhere) {
       if (decision.isValueNewer) {
         await protectLiveMatch(transaction, entry);
       }

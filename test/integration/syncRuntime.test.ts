@@ -2,8 +2,11 @@ import {startRuntime} from 'data/redux/store';
 import {eraseAllData, syncNow} from 'data/redux/sync/thunks';
 import {changeWatchState} from 'data/redux/watch/slice';
 import {receiveWatchMessage} from 'data/redux/watch/thunks';
+import {appendAction} from 'features/matches';
+import {saveMatchLog} from 'repositories/matches';
 import {buildMatch} from 'test/builders/matches';
-import {openDevice} from 'test/sync/devices';
+import {createSyncedServices, openDevice} from 'test/sync/devices';
+import {buildWonMatch} from 'test/sync/records';
 
 let device, runtime;
 
@@ -45,6 +48,36 @@ test('it does not poll during a live match', async () => {
   device.store.requests = [];
   await jest.advanceTimersByTimeAsync(60_000);
   expect(countRequests('list')).toBe(0);
+});
+
+describe('a live match that another device has finished', () => {
+  const finishedMatch = buildWonMatch();
+  const buildLiveMatch = winners =>
+    buildMatch({setup: finishedMatch.setup, courtId: 'court-1', winners});
+
+  beforeEach(async () => {
+    const oldPhone = await openDevice(createSyncedServices(device.store.cloud));
+    await oldPhone.addMatch(buildLiveMatch('AA'));
+    await oldPhone.writeRecords(transaction =>
+      saveMatchLog(transaction, finishedMatch),
+    );
+    await oldPhone.runSync();
+  });
+
+  test('ends here too when the finished log continues this one', async () => {
+    await device.addMatch(buildLiveMatch('AA'));
+    const store = await launchStore();
+    expect(store.getState().liveMatch.match).toBeNull();
+    expect(await device.getMatch('match-1')).toEqual(finishedMatch);
+  });
+
+  test('stays live when it has a rally of its own', async () => {
+    const ownRally = {type: 'rally', winner: 'B'} as const;
+    const liveMatch = appendAction(buildLiveMatch('AA'), ownRally, Date.now());
+    await device.addMatch(liveMatch);
+    await launchStore();
+    expect(await device.getMatch('match-1')).toEqual(liveMatch);
+  });
 });
 
 describe('a damaged file', () => {

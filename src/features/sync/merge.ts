@@ -50,6 +50,17 @@ export function decideMerge(local: LocalVersions, entry: Entry): MergeDecision {
   };
 }
 
+/** True when `remote` has every action of `local`, and more. */
+export function isLogContinuation(local: Match, remote: Match): boolean {
+  return (
+    remote.actions.length > local.actions.length &&
+    local.actions.every(
+      ({timestampMs}, index) =>
+        remote.actions[index].timestampMs === timestampMs,
+    )
+  );
+}
+
 export function mergeMatches(
   local: Match,
   remote: Match,
