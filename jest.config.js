@@ -51,6 +51,8 @@ const BOTH_PLATFORM_TESTS = [
 
 module.exports = {
   testTimeout: 60_000,
+  // Many tests wait on sockets or a browser, so no core is kept free.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     createNodeProject('unit', [

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
@@ -10,6 +10,7 @@ import {QueryContent} from 'components/QueryContent';
 import {SectionLabel} from 'components/SectionLabel';
 import {SwipeToDelete} from 'components/SwipeToDelete';
 import {WorkoutBanner} from 'components/WorkoutBanner';
+import type {MatchOverview} from 'features/matches';
 import {translate} from 'i18n';
 
 import type {HistoryRow} from './historyRows';
@@ -17,14 +18,17 @@ import type {HistoryViewModel} from './useHistoryViewModel';
 
 const SKELETON_HEIGHTS = [20, ...Array<number>(4).fill(MATCH_CARD_HEIGHT)];
 
-function MatchRow({
-  row,
-  onDelete,
-}: {
-  row: HistoryRow;
-  onDelete(): void;
-}): ReactElement {
-  const {match, periodLabel} = row;
+type MatchRowProps = HistoryRow & {
+  onRequestDeletion(match: MatchOverview): void;
+};
+
+/** Memoised, so that a new page or a sheet does not render the visible rows again. */
+const MatchRow = memo(function MatchRowContent({
+  match,
+  periodLabel,
+  onRequestDeletion,
+}: MatchRowProps): ReactElement {
+  const onDelete = (): void => onRequestDeletion(match);
   return (
     <View className="gap-3 pb-3">
       {periodLabel !== null && <SectionLabel label={periodLabel} />}
@@ -42,7 +46,7 @@ function MatchRow({
       </SwipeToDelete>
     </View>
   );
-}
+});
 
 export function MatchList({
   viewModel,
@@ -71,8 +75,8 @@ export function MatchList({
             keyExtractor={row => row.match.id}
             renderItem={({item}) => (
               <MatchRow
-                row={item}
-                onDelete={() => viewModel.requestDeletion(item.match)}
+                {...item}
+                onRequestDeletion={viewModel.requestDeletion}
               />
             )}
             onEndReached={viewModel.loadNextPage}
