@@ -89,3 +89,15 @@ describe('while the keychain is locked', () => {
     expect(await getCrew(tablet.database, CREW_ID)).not.toBeNull();
   });
 });
+
+test('after an interrupted restore, another account still needs consent', async () => {
+  await phone.runSync();
+  tablet.store.cloud.set('rallycall-records-v1-z-0.json', '{"entries":[]}');
+  tablet.store.afterRequest = async ({operation}) => {
+    tablet.store.failure = operation === 'read' ? 'offline' : null;
+  };
+  expect(await tablet.runSync()).toBe('offline');
+  tablet.store.failure = null;
+  tablet.store.cloud = new Map();
+  expect(await tablet.runSync()).toBe('otherAccount');
+});

@@ -18,6 +18,10 @@ import {SyncStoreError, type SyncStore} from 'services/syncStore';
 import {downloadChanges, type DownloadListener} from './download';
 import {uploadChanges} from './upload';
 
+function isFullAccountError(error: unknown): boolean {
+  return error instanceof SyncStoreError && error.failure === 'full';
+}
+
 /** Marks the account as this device's, which iCloud offers no other way to recognise. */
 async function linkAccount(
   {database, services}: AppContext,
@@ -49,17 +53,19 @@ async function exchangeChanges(
     return question;
   }
   const deviceId = await getOrCreateDeviceId(database, services.syncStore);
-  // The download comes first, so that a full account can still be restored.
-  const status = await downloadChanges(
-    context,
-    deviceId,
-    fileNames,
-    listener,
-    damagedFileNames,
-  );
+  const downloadFiles = (): Promise<SyncStatus> =>
+    downloadChanges(context, deviceId, fileNames, listener, damagedFileNames);
+  // The link comes first, or an interrupted restore could upload its records to another account.
   if (accountLink === null) {
-    await linkAccount(context, fileNames);
+    await linkAccount(context, fileNames).catch(async error => {
+      // A full account refuses the marker, but can still be restored.
+      if (isFullAccountError(error)) {
+        await downloadFiles();
+      }
+      throw error;
+    });
   }
+  const status = await downloadFiles();
   await uploadChanges(context, deviceId);
   if (status !== 'waitingForFiles') {
     await updateSyncState(database, {lastSyncedAt: Date.now()});
@@ -95,7 +101,7 @@ export async function eraseCloud(syncStore: SyncStore): Promise<void> {
   try {
     await writeMarker();
   } catch (error) {
-    isAccountFull = error instanceof SyncStoreError && error.failure === 'full';
+    isAccountFull = isFullAccountError(error);
     if (!isAccountFull) {
       throw error;
     }
