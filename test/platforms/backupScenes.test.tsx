@@ -59,7 +59,7 @@ test('a backup that is already imported offers no import', async () => {
 test.each([
   [/cut short/, () => '{"format":"rallycall-backup","version":1,"ent'],
   [/isn’t a Rallycall backup/, () => 'Date,Time'],
-  [/larger than 150 MB/, () => ' '.repeat(150_000_001)],
+  [/larger than 60 MB/, () => ' '.repeat(60_000_001)],
 ])('a bad file is refused with %s', async (cause, createText) => {
   await pickFile(phone, createText());
   expect(await screen.findByText(cause)).toBeOnTheScreen();

@@ -7,7 +7,8 @@ import {createTimelineCodec, parseEntry, type Entry} from 'features/sync';
 const FORMAT_NAME = 'rallycall-backup';
 const FORMAT_VERSION = 1;
 
-export const MAX_BACKUP_MEGABYTES = 150;
+/** An import holds about ten times the file size in memory. */
+export const MAX_BACKUP_MEGABYTES = 60;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 /** A truncated file is recognised by the format name within this many leading characters. */
