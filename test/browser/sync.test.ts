@@ -48,7 +48,8 @@ test('a crew’s only owner changes phone and keeps membership, authorship and o
   const {page: oldPage} = await openPreview(browser);
   await createCrew(oldPage, 'Riverside Regulars');
   await sendMessage(oldPage, 'Rematch on Thursday');
-  await oldPage.getByText('Pending').waitFor({state: 'hidden'});
+  // Both the feed and the crew list behind it show the label.
+  await oldPage.getByText('Pending').first().waitFor({state: 'detached'});
   await clickControl(oldPage, 'Back');
   await clickControl(oldPage, 'Home', 'tab');
   await syncFromSettings(oldPage);
