@@ -1,11 +1,6 @@
 import {z} from 'zod';
 
-import {
-  classifyMotionWindows,
-  MOTION_WINDOW,
-  motionWindowSchema,
-  type Shot,
-} from 'features/shots';
+import {MOTION_WINDOW, motionWindowSchema} from 'features/shots';
 
 import {matchHealthSchema} from './matchHealth';
 
@@ -36,10 +31,3 @@ export const watchMeasurementsSchema = z.object({
 });
 
 export type WatchMeasurements = z.infer<typeof watchMeasurementsSchema>;
-
-export function getMeasuredShots({
-  motionWindows,
-  wrist,
-}: WatchMeasurements): Shot[] {
-  return wrist.isRacketArm ? classifyMotionWindows(motionWindows, wrist) : [];
-}

@@ -11,7 +11,12 @@ import {
   type Movement,
 } from 'test/builders/motion';
 
-import {classifyMotionWindows, cutMotionWindows, detectShots} from '.';
+import {
+  classifySwings,
+  cutMotionWindows,
+  detectShots,
+  measureMotionWindows,
+} from '.';
 
 function detectMovements(movements: Movement[], options: MotionOptions = {}) {
   return detectShots(buildMotion(movements, options), {
@@ -130,9 +135,12 @@ test('counts nothing without samples', () => {
 test('counts reordered and repeated windows once, in time order', () => {
   const windows = cutMotionWindows(buildMotion(RALLY));
 
-  const shots = classifyMotionWindows([...windows, ...windows].reverse(), {
-    watchArm: 'right',
-  });
+  const shots = classifySwings(
+    measureMotionWindows([...windows, ...windows].reverse()),
+    {
+      watchArm: 'right',
+    },
+  );
 
   expect(shots).toEqual(detectMovements(RALLY));
 });

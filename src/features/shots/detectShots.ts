@@ -79,13 +79,21 @@ function estimateBallSpeed({sweepRate}: Swing): number {
   return Math.min(MAX_SMASH_SPEED_KMH, Math.round(speedKmh));
 }
 
-/** `watchArm` must be the racket arm. `windows` may be in any order; a repeated one counts once. */
-export function classifyMotionWindows(
+/** The costly step. It is lazy, so that a caller can pause between windows. */
+export function* measureMotionWindows(
   windows: readonly MotionWindow[],
+): Generator<Swing> {
+  for (const window of windows) {
+    yield measureSwing(decodeMotionWindow(window));
+  }
+}
+
+/** `watchArm` must be the racket arm. `swings` may be in any order; a repeated one counts once. */
+export function classifySwings(
+  swings: Iterable<Swing>,
   {watchArm}: ShotOptions,
 ): Shot[] {
-  const strokes = windows
-    .map(window => measureSwing(decodeMotionWindow(window)))
+  const strokes = [...swings]
     .filter(isStroke)
     .sort((first, second) => first.timestampMs - second.timestampMs);
   return keepFastestStrokes(strokes).map(swing => {
@@ -103,5 +111,8 @@ export function detectShots(
   samples: readonly MotionSample[],
   options: ShotOptions,
 ): Shot[] {
-  return classifyMotionWindows(cutMotionWindows(samples), options);
+  return classifySwings(
+    measureMotionWindows(cutMotionWindows(samples)),
+    options,
+  );
 }

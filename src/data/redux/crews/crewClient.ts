@@ -1,6 +1,7 @@
 import {concatBytes} from '@noble/ciphers/utils.js';
 import {hex} from '@scure/base';
 
+import {collectChunks} from 'data/redux/collectChunks';
 import type {AppContext} from 'data/redux/types';
 import type {Transaction} from 'data/sqlite/database';
 import {
@@ -26,8 +27,6 @@ import {listIdentities} from 'repositories/crewIdentities';
 import {saveCrewDetails} from 'repositories/crews';
 import type {CrewServer} from 'services/crewServer';
 import {createRandomBytes} from 'services/random';
-
-import {collectChunks} from './collectChunks';
 
 /** One identity's access to one crew: its routes and its encryption. */
 export type CrewClient = {

@@ -1,5 +1,6 @@
 import {concatBytes} from '@noble/ciphers/utils.js';
 
+import {collectChunks} from 'data/redux/collectChunks';
 import {showNotice} from 'data/redux/notice/slice';
 import type {AppThunk} from 'data/redux/types';
 import {CREW_LIMITS} from 'features/crewProtocol';
@@ -16,7 +17,6 @@ import {translate} from 'i18n';
 import {getMedia, saveMedia} from 'repositories/crewPosts';
 import {getCrew} from 'repositories/crews';
 
-import {collectChunks} from './collectChunks';
 import {getCrewClient} from './crewClient';
 
 /** Resolves with null when the user cancels, and after a notice when the photo cannot be used. */

@@ -1,13 +1,14 @@
 import {createAction} from '@reduxjs/toolkit';
 
+import {collectChunks} from 'data/redux/collectChunks';
 import {invalidateRecords} from 'data/redux/recordsApi';
 import type {AppThunk} from 'data/redux/types';
 import {
-  getMeasuredShots,
   hasMeasurements,
   type WatchMeasurements,
   type WorkoutPeriod,
 } from 'features/health';
+import {classifySwings, measureMotionWindows, type Shot} from 'features/shots';
 import {saveMatchHealth} from 'repositories/matchHealth';
 import {getMatch} from 'repositories/matchQueries';
 import {saveMatchShots} from 'repositories/shots';
@@ -15,6 +16,19 @@ import {saveWorkoutRecord} from 'repositories/workouts';
 
 /** Has the saga save the workouts that are due. */
 export const requestWorkoutSave = createAction('health/requestWorkoutSave');
+
+async function classifyMeasuredShots({
+  motionWindows,
+  wrist,
+}: WatchMeasurements): Promise<Shot[]> {
+  if (!wrist.isRacketArm) {
+    return [];
+  }
+  return classifySwings(
+    await collectChunks(measureMotionWindows(motionWindows)),
+    wrist,
+  );
+}
 
 /**
  * Replaces what is stored for the match, so a repeated call is harmless. The
@@ -26,10 +40,10 @@ export function saveWatchMeasurements(
   measurements: WatchMeasurements,
 ): AppThunk {
   return async (dispatch, _getState, {database, healthDatabase}) => {
+    const shots = await classifyMeasuredShots(measurements);
     if (!(await getMatch(database, matchId))) {
       return;
     }
-    const shots = getMeasuredShots(measurements);
     const {status} = measurements.workout;
     await saveMatchHealth(healthDatabase, matchId, measurements.health);
     await database.runTransaction(async transaction => {

@@ -1,7 +1,7 @@
 /** Half a frame. A timer can wait for the next frame, so one after every chunk would add up. */
 const MAX_BLOCKING_MS = 8;
 
-/** Returns to the event loop between chunks: a whole photo would block taps for up to a second. */
+/** Returns to the event loop between chunks: a whole photo, or a match's motion windows, would block taps for up to a second. */
 export async function collectChunks<Chunk>(
   chunks: Iterable<Chunk>,
 ): Promise<Chunk[]> {
