@@ -13,6 +13,11 @@ describe('listClassNames', () => {
     ]);
   });
 
+  test('ignores quoted keys', () => {
+    const source = `const SIZE_CLASSES = {'2xl': 'text-2xl'};`;
+    expect(listClassNames(source)).toEqual(['text-2xl']);
+  });
+
   test('ignores other props and compared strings', () => {
     const source = `<View role="alert" className={clsx(size === 'small' && 'p-3')} />`;
     expect(listClassNames(source)).toEqual(['p-3']);

@@ -29,6 +29,9 @@ export function listClassNames(sourceText: string): string[] {
   function visitNode(node: ts.Node, isInDeclaration: boolean): void {
     if (ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node)) {
       classNames.push(...(isInDeclaration ? node.text.split(/\s+/) : []));
+    } else if (ts.isPropertyAssignment(node)) {
+      // A quoted key, such as '2xl', is not a class name.
+      visitNode(node.initializer, isInDeclaration || isClassDeclaration(node));
     } else if (!isComparison(node)) {
       node.forEachChild(child =>
         visitNode(child, isInDeclaration || isClassDeclaration(node)),
