@@ -63,6 +63,8 @@ export async function captureState(
   stateName: string,
   {isLandscape = false, viewports = VIEWPORTS}: CaptureOptions,
 ): Promise<string[]> {
+  // Chromium throttles a page behind another, such as the watch's.
+  await page.bringToFront();
   for (const viewport of isLandscape ? viewports.map(rotatePhone) : viewports) {
     await resizePage(page, viewport);
     const fileName = `${stateName}.${viewport.width}x${viewport.height}.png`;

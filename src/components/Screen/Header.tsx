@@ -13,6 +13,8 @@ export function StackHeader({title, trailing}: HeaderProps): ReactElement {
       <Text
         role="heading"
         variant="heading"
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
         isCompact
         numberOfLines={1}
         className="flex-1 text-center">

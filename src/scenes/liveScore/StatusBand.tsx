@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -27,7 +28,11 @@ export function StatusBand({
   const isHintShown =
     isEditable && statuses.length === 0 && !scoreboard.scoreCall;
   return (
-    <View className="min-h-18 flex-row items-center gap-2 px-1">
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 px-1',
+        isEditable ? 'min-h-18' : 'min-h-11',
+      )}>
       {isEditable && (
         <UndoButton
           isDisabled={!hasActions}

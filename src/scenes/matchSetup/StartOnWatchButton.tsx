@@ -28,7 +28,7 @@ export function StartOnWatchButton(): ReactElement | null {
       variant="secondary"
       isBusy={isRunning}
       onPress={() => runCommand(startOnWatch)}
-      className="max-w-[60%]"
+      className="shrink"
     />
   ) : null;
 }

@@ -72,7 +72,7 @@ export default function MatchSetup(): ReactElement {
             label={translate('matchSetup.start')}
             isBusy={viewModel.isStarting}
             onPress={viewModel.startMatch}
-            className="flex-1"
+            className="grow"
           />
         </>
       }>
