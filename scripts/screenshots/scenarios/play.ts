@@ -102,6 +102,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'edit-players',
+    sample: 1,
+    route: {name: 'EditPlayers', params: {matchId: 'sample-match-0'}},
+    async run(page, captureState) {
+      await waitForText(page, 'The score stays as it is.');
+      await captureState('lineup');
+      await clickControl(page, 'Office rooftop');
+      await captureState('court-picker');
+    },
+  },
+  {
     name: 'settings',
     sample: 1,
     route: {name: 'Settings'},
