@@ -11,6 +11,7 @@ import {
   openPreview,
   setPreviewChoice,
   waitForText,
+  waitForTextRemoval,
 } from './preview';
 
 let browser;
@@ -81,7 +82,7 @@ test('two members chat, share and go offline against the server on PostgreSQL', 
   for (const {page, problems} of [leo, maya]) {
     await waitForText(page, /^Written offline$/);
     await waitForText(page, /^Missed while offline$/);
-    await page.getByText('Pending').waitFor({state: 'detached'});
+    await waitForTextRemoval(page, 'Pending');
     expect(await countText(page, 'Written offline')).toBe(1);
     expect(await countText(page, 'Missed while offline')).toBe(1);
     expect(problems).toEqual([]);

@@ -75,6 +75,14 @@ export async function waitForText(
   await page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
+/** Also covers the scenes behind the visible one, which stay mounted. */
+export async function waitForTextRemoval(
+  page: Page,
+  text: string | RegExp,
+): Promise<void> {
+  await page.getByText(text).first().waitFor({state: 'detached'});
+}
+
 export async function setPreviewChoice(
   page: Page,
   id: string,

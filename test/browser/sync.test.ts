@@ -1,5 +1,11 @@
 import {sendMessage} from './crews';
-import {clickControl, launchBrowser, openPreview, waitForText} from './preview';
+import {
+  clickControl,
+  launchBrowser,
+  openPreview,
+  waitForText,
+  waitForTextRemoval,
+} from './preview';
 import {
   createCrew,
   exportCloud,
@@ -48,8 +54,8 @@ test('a crew’s only owner changes phone and keeps membership, authorship and o
   const {page: oldPage} = await openPreview(browser);
   await createCrew(oldPage, 'Riverside Regulars');
   await sendMessage(oldPage, 'Rematch on Thursday');
-  // Both the feed and the crew list behind it show the label.
-  await oldPage.getByText('Pending').first().waitFor({state: 'detached'});
+  await waitForText(oldPage, /^Rematch on Thursday$/);
+  await waitForTextRemoval(oldPage, 'Pending');
   await clickControl(oldPage, 'Back');
   await clickControl(oldPage, 'Home', 'tab');
   await syncFromSettings(oldPage);
