@@ -60,3 +60,12 @@ test('points scored during a write failure are shown, and stored by the automati
 
   expect(readPoints()).toBe('1-1');
 });
+
+test('the board of a dropped court offers a way back', async () => {
+  await launchWithEvents([buildEvent()], {
+    ...initialRoute,
+    params: {...initialRoute.params, courtIndex: 5},
+  });
+  await pressControl('See who plays now');
+  expect(screen.queryByText('This game is off')).toBeNull();
+});

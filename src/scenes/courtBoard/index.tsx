@@ -21,7 +21,7 @@ import {
 } from 'features/events';
 import type {Team} from 'features/scoring';
 import {translate} from 'i18n';
-import {useRouteParams} from 'scenes/navigation/routes';
+import {useRouteParams, useStackNavigation} from 'scenes/navigation/routes';
 
 import {BoardHeader} from './BoardHeader';
 import {
@@ -119,13 +119,18 @@ function Board({
 
 /** Another device can drop the court or the round while the board is open. */
 function MissingGame(): ReactElement {
+  const navigation = useStackNavigation();
   return (
     <Screen title={translate('events.title')}>
       <EmptyState
         icon={Shuffle}
         title={translate('events.board.missingTitle')}
-        message={translate('events.board.missingMessage')}
-      />
+        message={translate('events.board.missingMessage')}>
+        <Button
+          label={translate('events.board.missingAction')}
+          onPress={() => navigation.goBack()}
+        />
+      </EmptyState>
     </Screen>
   );
 }
