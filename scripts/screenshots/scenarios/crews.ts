@@ -55,7 +55,10 @@ export const scenarios: Scenario[] = [
         .locator('img[src^="data:image/jpeg"]')
         .waitFor({state: 'attached'});
       await setPreviewChoice(page, 'network', 'offline');
-      await sendMessage(page, 'Court 2 is booked for Sunday at 10.');
+      await sendMessage(
+        page,
+        'Court 2 is booked for Sunday at 10: https://example.com/bookings/riverside/court-2',
+      );
       await waitForText(page, 'Pending');
       await captureState('feed-offline');
       await setPreviewChoice(page, 'network', 'online');
@@ -103,6 +106,9 @@ export const scenarios: Scenario[] = [
       await clickControl(page, 'Back');
       await clickControl(page, 'Members', 'radio');
       await captureState('members');
+      await clickControl(page, 'Edit crew');
+      await captureState('edit');
+      await clickControl(page, 'Back');
       await clickControl(page, /^Tom/);
       await clickControl(page, /^Block Tom/);
       await clickControl(page, 'Block');

@@ -137,6 +137,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'nights-dropped-court',
+    sample: 1,
+    route: {
+      name: 'CourtBoard',
+      params: {eventId: 'sample-event-1', roundIndex: 0, courtIndex: 5},
+    },
+    async run(page, captureState) {
+      await waitForText(page, 'This game is off');
+      await captureState('board');
+    },
+  },
+  {
     name: 'nights-deleted',
     route: {name: 'Podium', params: {eventId: 'deleted'}},
     async run(page, captureState) {

@@ -43,6 +43,9 @@ export const scenarios: Scenario[] = [
       }
       await clickControl(page, 'Privacy', 'link');
       await captureState('privacy');
+      await clickControl(page, 'Back');
+      await clickControl(page, 'Terms of use', 'link');
+      await captureState('terms');
     },
   },
   {

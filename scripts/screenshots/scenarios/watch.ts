@@ -113,6 +113,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'watch-phone-busy',
+    route: {name: 'MatchSetup'},
+    controls: {watch: 'out of range'},
+    async run(page, captureState) {
+      await clickControl(await openWatchPage(page), 'Start');
+      await clickControl(page, 'On watch');
+      await setPreviewChoice(page, 'watch', 'in range');
+      await waitForText(page, 'End the other match on your watch');
+      await captureState('banner');
+    },
+  },
+  {
     name: 'watch-phone-large-spanish',
     route: {name: 'MatchSetup'},
     controls: {textSize: '200%'},
