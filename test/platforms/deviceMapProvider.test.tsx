@@ -112,3 +112,9 @@ test('a marker has its position and press handler', () => {
     onPress: markers[0].onPress,
   });
 });
+
+test('a marker’s content is a labelled button for screen readers', () => {
+  renderMap();
+
+  expect(screen.getByRole('button', {name: 'Riverside'})).toBeOnTheScreen();
+});

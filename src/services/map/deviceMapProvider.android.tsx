@@ -9,12 +9,12 @@ import {
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
 import {memo, useRef, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {listGridLines, MAX_ZOOM, type Coordinates} from 'features/courts';
 
 import type {MapProvider, MapViewProps} from '.';
 import {getCountryOutlines, OUTLINE_MAP_PAINT} from './countryOutlines';
+import {MarkerContent} from './MarkerContent';
 import {useCameraMove} from './useCameraMove';
 
 /** It names no tile, glyph or sprite server, so the map makes no request. */
@@ -119,9 +119,7 @@ function OutlineMapView({
           id={marker.id}
           lngLat={getLngLat(marker.coordinates)}
           onPress={marker.onPress}>
-          <View accessible role="button" aria-label={marker.label}>
-            {marker.content}
-          </View>
+          <MarkerContent marker={marker} />
         </Marker>
       ))}
     </Map>

@@ -9,6 +9,7 @@ import {
 } from 'features/courts';
 
 import type {MapProvider, MapViewProps} from '.';
+import {MarkerContent} from './MarkerContent';
 import {useCameraMove} from './useCameraMove';
 
 function getRegion(camera: MapCamera, size: MapSize): Region {
@@ -57,10 +58,8 @@ function AppleMapView({
         <Marker
           key={marker.id}
           coordinate={marker.coordinates}
-          accessibilityRole="button"
-          accessibilityLabel={marker.label}
           onPress={marker.onPress}>
-          {marker.content}
+          <MarkerContent marker={marker} />
         </Marker>
       ))}
     </NativeMapView>

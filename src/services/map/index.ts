@@ -2,7 +2,7 @@ import type {ComponentType, ReactElement} from 'react';
 
 import type {Coordinates, MapCamera, MapSize} from 'features/courts';
 
-type MapMarker = {
+export type MapMarker = {
   id: string;
   coordinates: Coordinates;
   /** Read by screen readers. */
