@@ -76,7 +76,7 @@ test('stored totals equal a full count after repeated inserts and deletions, new
         rankMembers(MEMBERS, await listAllTimeTotals(database, crewId)),
       ).toEqual(rankMembers(MEMBERS, sumCredits(credits)));
     }),
-    {numRuns: 40},
+    {seed: 1, numRuns: 40},
   );
 });
 

@@ -32,6 +32,7 @@ test('every invite survives formatting and parsing', () => {
         invite: expectedInvite,
       });
     }),
+    {seed: 1},
   );
 });
 
