@@ -101,6 +101,22 @@ test('the weekly report moves on when the app returns in a new week', async () =
   advanceClock(7 * DAY_MS);
   act(() => appLifecycle.setForeground(true));
 
+  // The heading was "This week".
+  expect(await screen.findByText('4 Jan – 10 Jan')).toBeOnTheScreen();
+});
+
+test('the weekly report opens on last week while this week has no match', async () => {
+  await launchProgress({matches: MATCHES.slice(0, 1)});
+  await pressControl('Week', 'radio');
+  expect(await screen.findByText('28 Dec – 3 Jan')).toBeOnTheScreen();
+  expect(await screen.findByText('1 match')).toBeOnTheScreen();
+});
+
+test('the weekly report pages forward to a week without matches', async () => {
+  await launchProgress({matches: MATCHES.slice(0, 1)});
+  await pressControl('Week', 'radio');
+  await screen.findByText('28 Dec – 3 Jan');
+  await pressControl('Next week');
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 

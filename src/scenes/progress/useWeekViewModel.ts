@@ -27,9 +27,20 @@ function formatWeekRange(weekStartMs: number): string {
   });
 }
 
+/** -1 while only the previous week has matches, so that a new week does not open on an empty report. */
+function useDefaultWeekOffset(sport: Sport, weekStartMs: number): number {
+  const {currentData: report} = useGetWeeklyReportQuery({sport, weekStartMs});
+  return report?.week.matchCount === 0 && report.previousWeek.matchCount > 0
+    ? -1
+    : 0;
+}
+
 export function useWeekViewModel(sport: Sport): WeekViewModel {
-  const [weekOffset, setWeekOffset] = useState(0);
-  const weekStartMs = getWeekStart(useCurrentWeekStart(), weekOffset);
+  const currentWeekStartMs = useCurrentWeekStart();
+  const defaultOffset = useDefaultWeekOffset(sport, currentWeekStartMs);
+  const [selectedOffset, setSelectedOffset] = useState<number | null>(null);
+  const weekOffset = selectedOffset ?? defaultOffset;
+  const weekStartMs = getWeekStart(currentWeekStartMs, weekOffset);
   const {currentData, isError, refetch} = useGetWeeklyReportQuery({
     sport,
     weekStartMs,
@@ -42,6 +53,6 @@ export function useWeekViewModel(sport: Sport): WeekViewModel {
       ? translate('history.thisWeek')
       : formatWeekRange(weekStartMs),
     isCurrentWeek,
-    moveWeek: offset => setWeekOffset(weekOffset + offset),
+    moveWeek: offset => setSelectedOffset(weekOffset + offset),
   };
 }
