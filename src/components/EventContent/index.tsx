@@ -1,7 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type {ReactElement} from 'react';
 
-import {EmptyState} from 'components/EmptyState';
+import {MissingRecord} from 'components/MissingRecord';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
 import {useGetEventQuery} from 'data/redux/events/queries';
@@ -34,7 +34,7 @@ export function EventContent({
         query={{data: state, isError, refetch}}
         skeletonHeights={SKELETON_HEIGHTS}>
         {() => (
-          <EmptyState
+          <MissingRecord
             icon={Trophy}
             title={translate('events.missing.title')}
             message={translate('events.missing.message')}

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Rallycall',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

@@ -178,7 +178,6 @@ export const events = {
     serves: '%{name} serves · %{count} to go',
     missingTitle: 'This game is off',
     missingMessage: 'The round was changed on another of your devices.',
-    missingAction: 'See who plays now',
     sunlightOn: 'Turn on sunlight mode',
     sunlightOff: 'Turn off sunlight mode',
     spokenFinal: 'Final: %{first} %{firstPoints}, %{second} %{secondPoints}',

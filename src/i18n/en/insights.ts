@@ -120,7 +120,6 @@ export const insights = {
   notFound: {
     title: 'This match is gone',
     message: 'It was deleted, here or on another of your devices.',
-    action: 'Go back',
   },
   addResult: {
     saved: 'Result saved',

@@ -3,6 +3,7 @@ import type {common as english} from 'i18n/en/common';
 export const common: typeof english = {
   appName: 'Rallycall',
   back: 'Atrás',
+  goBack: 'Volver',
   cancel: 'Cancelar',
   close: 'Cerrar',
   delete: 'Eliminar',

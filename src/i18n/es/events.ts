@@ -184,7 +184,6 @@ export const events: typeof english = {
     serves: 'Saca %{name} · %{count} más',
     missingTitle: 'Este partido ya no se juega',
     missingMessage: 'La ronda se cambió en otro de tus dispositivos.',
-    missingAction: 'Ver quién juega ahora',
     sunlightOn: 'Activar el modo sol',
     sunlightOff: 'Desactivar el modo sol',
     spokenFinal:

@@ -122,7 +122,6 @@ export const insights: typeof english = {
   notFound: {
     title: 'Este partido ya no está',
     message: 'Se eliminó aquí o en otro de tus dispositivos.',
-    action: 'Volver',
   },
   addResult: {
     saved: 'Resultado guardado',

@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {EmptyState} from 'components/EmptyState';
+import {MissingRecord} from 'components/MissingRecord';
 import {NameSheet} from 'components/NameSheet';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
@@ -24,7 +24,7 @@ export default function Court(): ReactElement {
           court ? (
             <CourtDetails court={court} viewModel={viewModel} />
           ) : (
-            <EmptyState
+            <MissingRecord
               icon={MapPinOff}
               title={translate('courts.court.missing.title')}
               message={translate('courts.court.missing.message')}

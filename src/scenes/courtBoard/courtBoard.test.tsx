@@ -66,6 +66,6 @@ test('the board of a dropped court offers a way back', async () => {
     ...initialRoute,
     params: {...initialRoute.params, courtIndex: 5},
   });
-  await pressControl('See who plays now');
+  await pressControl('Go back');
   expect(screen.queryByText('This game is off')).toBeNull();
 });

@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
 import {EventContent} from 'components/EventContent';
 import {EventSaveBanner} from 'components/EventSaveBanner';
+import {MissingRecord} from 'components/MissingRecord';
 import {PlayScreen} from 'components/PlayScreen';
 import {ScorePanel} from 'components/ScorePanel';
 import {Screen} from 'components/Screen';
@@ -21,7 +21,7 @@ import {
 } from 'features/events';
 import type {Team} from 'features/scoring';
 import {translate} from 'i18n';
-import {useRouteParams, useStackNavigation} from 'scenes/navigation/routes';
+import {useRouteParams} from 'scenes/navigation/routes';
 
 import {BoardHeader} from './BoardHeader';
 import {
@@ -119,18 +119,13 @@ function Board({
 
 /** Another device can drop the court or the round while the board is open. */
 function MissingGame(): ReactElement {
-  const navigation = useStackNavigation();
   return (
     <Screen title={translate('events.title')}>
-      <EmptyState
+      <MissingRecord
         icon={Shuffle}
         title={translate('events.board.missingTitle')}
-        message={translate('events.board.missingMessage')}>
-        <Button
-          label={translate('events.board.missingAction')}
-          onPress={() => navigation.goBack()}
-        />
-      </EmptyState>
+        message={translate('events.board.missingMessage')}
+      />
     </Screen>
   );
 }

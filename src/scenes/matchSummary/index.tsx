@@ -9,8 +9,8 @@ import {useWindowDimensions} from 'react-native';
 
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
+import {MissingRecord} from 'components/MissingRecord';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
@@ -136,16 +136,11 @@ export default function MatchSummary(): ReactElement {
           summary ? (
             <SummaryContent summary={summary} viewModel={viewModel} />
           ) : (
-            <EmptyState
+            <MissingRecord
               icon={SearchX}
               title={translate('insights.notFound.title')}
-              message={translate('insights.notFound.message')}>
-              <Button
-                label={translate('insights.notFound.action')}
-                variant="secondary"
-                onPress={viewModel.goBack}
-              />
-            </EmptyState>
+              message={translate('insights.notFound.message')}
+            />
           )
         }
       </QueryContent>

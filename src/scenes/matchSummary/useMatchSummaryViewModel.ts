@@ -46,7 +46,6 @@ export type MatchSummaryViewModel = {
   openEditPlayers(): void;
   openStory(): void;
   openPaywall(): void;
-  goBack(): void;
 };
 
 function useSummaryQuery(matchId: string): Query<Summary | null> {
@@ -119,6 +118,5 @@ export function useMatchSummaryViewModel(): MatchSummaryViewModel {
     openEditPlayers: () => navigation.navigate('EditPlayers', {matchId}),
     openStory: () => navigation.navigate('Story', {matchId}),
     openPaywall,
-    goBack: () => navigation.goBack(),
   };
 }

@@ -2,7 +2,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type {ReactElement} from 'react';
 
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {EmptyState} from 'components/EmptyState';
+import {MissingRecord} from 'components/MissingRecord';
 import {NameSheet} from 'components/NameSheet';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
@@ -25,7 +25,7 @@ export default function Player(): ReactElement {
           record ? (
             <PlayerDetails record={record} viewModel={viewModel} />
           ) : (
-            <EmptyState
+            <MissingRecord
               icon={UserX}
               title={translate('people.player.missing.title')}
               message={translate('people.player.missing.message')}

@@ -3,6 +3,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactElement} from 'react';
 
 import {EmptyState} from 'components/EmptyState';
+import {MissingRecord} from 'components/MissingRecord';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
 import {useListCrewsQuery} from 'data/redux/crews/queries';
@@ -52,7 +53,7 @@ export default function ShareToCrew(): ReactElement {
               {() => <NoCrewState />}
             </QueryContent>
           ) : (
-            <EmptyState
+            <MissingRecord
               icon={FileX}
               title={translate('crews.share.missingTitle')}
               message={translate('crews.share.missingMessage')}

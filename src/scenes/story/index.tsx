@@ -5,8 +5,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
+import {MissingRecord} from 'components/MissingRecord';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
 import {translate} from 'i18n';
@@ -56,7 +56,7 @@ export default function Story(): ReactElement {
             content ? (
               <StoryEditor content={content} viewModel={viewModel} />
             ) : (
-              <EmptyState
+              <MissingRecord
                 icon={ImageOff}
                 title={translate('story.notFound.title')}
                 message={translate('story.notFound.message')}

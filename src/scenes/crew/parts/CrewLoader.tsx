@@ -1,7 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 
-import {EmptyState} from 'components/EmptyState';
+import {MissingRecord} from 'components/MissingRecord';
 import {QueryContent} from 'components/QueryContent';
 import {Screen} from 'components/Screen';
 import {useListCrewsQuery, type CrewSummary} from 'data/redux/crews/queries';
@@ -28,7 +28,7 @@ export function CrewLoader({crewId, children}: CrewLoaderProps): ReactNode {
         query={{data: isFetching ? undefined : data, isError, refetch}}
         skeletonHeights={SKELETON_HEIGHTS}>
         {() => (
-          <EmptyState
+          <MissingRecord
             icon={UsersRound}
             title={translate('crews.missing.title')}
             message={translate('crews.missing.message')}
