@@ -15,8 +15,23 @@ import {colors} from 'theme/tokens';
 import {StoryEditor} from './StoryEditor';
 import {useStoryViewModel} from './useStoryViewModel';
 
+function MissingMatch(): ReactElement {
+  return (
+    <Screen title={translate('story.title')}>
+      <MissingRecord
+        icon={ImageOff}
+        title={translate('story.notFound.title')}
+        message={translate('story.notFound.message')}
+      />
+    </Screen>
+  );
+}
+
 export default function Story(): ReactElement {
   const viewModel = useStoryViewModel();
+  if (viewModel.contentQuery.data === null) {
+    return <MissingMatch />;
+  }
   const isDisabled = !viewModel.contentQuery.data || viewModel.isExporting;
   return (
     <Screen
@@ -53,15 +68,7 @@ export default function Story(): ReactElement {
       <View className="flex-1 gap-3 px-4 py-1">
         <QueryContent query={viewModel.contentQuery} skeletonHeights={[360]}>
           {content =>
-            content ? (
-              <StoryEditor content={content} viewModel={viewModel} />
-            ) : (
-              <MissingRecord
-                icon={ImageOff}
-                title={translate('story.notFound.title')}
-                message={translate('story.notFound.message')}
-              />
-            )
+            content && <StoryEditor content={content} viewModel={viewModel} />
           }
         </QueryContent>
       </View>
